@@ -1,0 +1,41 @@
+import { memoizeByIdentity } from "./memoize.js";
+import { foldText, normalizeWhitespace } from "./text.js";
+
+const FILTER_PREDICATES = {
+  all: () => true,
+  buyers: (lead) => lead.isBuyer,
+  optedIn: (lead) => lead.marketingConsent,
+};
+
+const TICKET_QUERY = /^#? ?(\d+)$/;
+
+const listSearchTexts = memoizeByIdentity((page) =>
+  page.map((lead) => foldText(`${lead.email}\n${lead.name ?? ""}`)),
+);
+
+/**
+ * Returns the leads that pass `filter` ("all", "buyers" or "optedIn") and whose email or name
+ * contains `query`, newest first. If `query` is a ticket number, that lead comes first.
+ */
+export function searchLeads(leadPages, { query, filter }) {
+  const foldedQuery = foldText(normalizeWhitespace(query)).replace(/^#$/, "");
+  const queriedTicket = Number(TICKET_QUERY.exec(foldedQuery)?.[1]);
+  const passesFilter = FILTER_PREDICATES[filter];
+  const ticketMatches = [];
+  const textMatches = [];
+
+  for (const page of leadPages) {
+    const searchTexts = listSearchTexts(page);
+    page.forEach((lead, index) => {
+      if (!passesFilter(lead)) {
+        return;
+      }
+      if (lead.ticket === queriedTicket) {
+        ticketMatches.push(lead);
+      } else if (searchTexts[index].includes(foldedQuery)) {
+        textMatches.push(lead);
+      }
+    });
+  }
+  return ticketMatches.concat(textMatches.reverse());
+}

@@ -1,0 +1,16 @@
+/** Trims `text` and collapses each run of whitespace to one space. */
+export function normalizeWhitespace(text) {
+  return text.trim().replace(/\s+/g, " ");
+}
+
+/** Lowercases `text` and removes its diacritics, so that "Zoë" equals "zoe". */
+export function foldText(text) {
+  return text
+    .normalize("NFD")
+    .replace(/[\u0300-\u036f]/g, "")
+    .toLowerCase();
+}
+
+export function formatInteger(value, groupingSeparator) {
+  return String(value).replace(/\B(?=(\d{3})+$)/g, groupingSeparator);
+}
