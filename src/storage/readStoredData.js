@@ -1,0 +1,103 @@
+import { findCurrentEvent, repairEventCounters } from "../domain/event.js";
+import { getPageIndex, getPageTicketRange } from "../domain/leadPages.js";
+import { upsertRecord } from "../domain/records.js";
+import { NewerFormatError } from "./errors.js";
+import {
+  DEFAULT_COLLECTIONS,
+  FORMAT_VERSION,
+  FORMAT_VERSION_KEY,
+  getCollectionKey,
+  getLeadPageKey,
+  parseCollection,
+  parseLeadPage,
+  parseLeadPageKeys,
+} from "./format.js";
+
+async function checkFormatVersion(asyncStorage, storedKeys) {
+  if (!storedKeys.includes(FORMAT_VERSION_KEY)) {
+    return;
+  }
+  const text = await asyncStorage.getItem(FORMAT_VERSION_KEY);
+  const message = `formatVersion must be ${FORMAT_VERSION}, received ${text}`;
+  if (Number(text) > FORMAT_VERSION) {
+    throw new NewerFormatError(message);
+  }
+  if (Number(text) !== FORMAT_VERSION) {
+    throw new Error(message);
+  }
+}
+
+async function readCollections(asyncStorage, storedKeys) {
+  const storedNames = Object.keys(DEFAULT_COLLECTIONS).filter((name) =>
+    storedKeys.includes(getCollectionKey(name)),
+  );
+  const textsByKey = new Map(await asyncStorage.multiGet(storedNames.map(getCollectionKey)));
+  const collections = { ...DEFAULT_COLLECTIONS };
+  for (const name of storedNames) {
+    collections[name] = parseCollection(name, textsByKey.get(getCollectionKey(name)));
+    if (collections[name] === null) {
+      throw new Error(`Collection "${name}" is unreadable`);
+    }
+  }
+
+  // A default in place of lost settings would open PIN Setup to whoever holds the device.
+  if (collections.events.length > 0 && !collections.settings.pinHash) {
+    throw new Error('Collection "settings" has no pinHash although events are stored');
+  }
+  if (!storedNames.includes("events") && parseLeadPageKeys(storedKeys).length > 0) {
+    throw new Error('Collection "events" is missing although lead pages are stored');
+  }
+  return collections;
+}
+
+async function readLeadPages(asyncStorage, storedKeys, event) {
+  const storedPages = parseLeadPageKeys(storedKeys).filter(({ eventId }) => eventId === event.id);
+  const textsByKey = new Map(await asyncStorage.multiGet(storedPages.map(({ key }) => key)));
+  const lastPageIndex = Math.max(
+    getPageIndex(event.nextTicket - 1),
+    ...storedPages.map(({ pageIndex }) => pageIndex),
+  );
+
+  const leadPages = [];
+  const unreadablePageIndexes = [];
+  for (let pageIndex = 0; pageIndex <= lastPageIndex; pageIndex += 1) {
+    const key = getLeadPageKey(event.id, pageIndex);
+    // An interrupted first sign-up of a page can store the event without creating the page.
+    const isUnwritten = pageIndex === lastPageIndex && !textsByKey.has(key);
+    const page = isUnwritten ? [] : parseLeadPage(textsByKey.get(key));
+    if (page === null) {
+      unreadablePageIndexes.push(pageIndex);
+    }
+    leadPages.push(page ?? []);
+  }
+  return { leadPages, unreadablePageIndexes };
+}
+
+/** Any ticket of an unreadable page may have been issued, so sign-ups continue after it. */
+function skipUnreadablePages(event, unreadablePageIndexes) {
+  const firstFreeTickets = unreadablePageIndexes.map(
+    (pageIndex) => getPageTicketRange(pageIndex).lastTicket + 1,
+  );
+  return { ...event, nextTicket: Math.max(event.nextTicket, ...firstFreeTickets) };
+}
+
+/**
+ * Returns every collection, plus the current event's `leadPages` and `unreadablePageIndexes`.
+ * Rejects if a read fails or a collection is unreadable. Writes nothing.
+ */
+export async function readStoredData(asyncStorage) {
+  const storedKeys = await asyncStorage.getAllKeys();
+  await checkFormatVersion(asyncStorage, storedKeys);
+  const collections = await readCollections(asyncStorage, storedKeys);
+
+  const storedEvent = findCurrentEvent(collections.events);
+  if (storedEvent === null) {
+    return { ...collections, leadPages: [], unreadablePageIndexes: [] };
+  }
+  const pages = await readLeadPages(asyncStorage, storedKeys, storedEvent);
+  const event = skipUnreadablePages(
+    repairEventCounters(storedEvent, pages.leadPages.flat()),
+    pages.unreadablePageIndexes,
+  );
+  return { ...collections, ...pages, events: upsertRecord(collections.events, event) };
+}
