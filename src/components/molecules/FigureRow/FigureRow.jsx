@@ -1,0 +1,21 @@
+import { View } from "react-native";
+import AppText from "../../atoms/AppText/AppText";
+import { styles } from "./styles";
+
+/** A wrapping row of `{ label, value }` figures on a filled `Card`. */
+export default function FigureRow({ figures, isLarge = false }) {
+  return (
+    <View style={styles.row}>
+      {figures.map(({ label, value }) => (
+        <View key={label} accessible aria-label={`${label}: ${value}`} style={styles.figure}>
+          <AppText variant={isLarge ? "figure" : "title"} color="onSummaryBackground">
+            {value}
+          </AppText>
+          <AppText variant="caption" color="onSummaryBackground">
+            {label}
+          </AppText>
+        </View>
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,24 @@
+import { useWindowDimensions } from "react-native";
+import { sizes } from "./tokens";
+
+const SHORT_WINDOW_HEIGHT = 500;
+const TALL_WINDOW_HEIGHT = 760;
+const REFERENCE_PHONE_WIDTH = 390;
+
+export function useWindowLayout() {
+  const { width, height, fontScale } = useWindowDimensions();
+  return {
+    width,
+    height,
+    fontScale,
+    isLandscape: width > height,
+    isTablet: Math.min(width, height) >= sizes.tabletBreakpoint,
+    /** A landscape window with room for two columns of text at the current font scale. */
+    isWide: width > height && width / Math.max(fontScale, 1) >= sizes.tabletBreakpoint,
+    /** A phone in landscape. */
+    isShort: height < SHORT_WINDOW_HEIGHT,
+    isTall: height >= TALL_WINDOW_HEIGHT,
+    /** The factor by which guest text grows with the window: 1 on a phone, about 1.6 on a tablet. */
+    guestScale: (Math.min(width, height) / REFERENCE_PHONE_WIDTH) ** 0.65,
+  };
+}
