@@ -1,0 +1,65 @@
+import { View } from "react-native";
+import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import Backdrop from "../../../components/atoms/Backdrop/Backdrop";
+import PrizeWheel from "../../../components/molecules/PrizeWheel/PrizeWheel";
+import { spacing } from "../../../theme/tokens";
+import { useWindowLayout } from "../../../theme/useWindowLayout";
+import Headline from "./Headline";
+import { useLayoutStyles } from "./styles";
+
+// The space kept between the focused field and the keyboard. A phone has room for the row of
+// domain chips, and a tablet for everything down to the submit button.
+const PHONE_KEYBOARD_OFFSET = 76;
+const TABLET_KEYBOARD_OFFSET = 300;
+
+export default function LandscapeLayout({
+  topBar,
+  headline,
+  grandPrize,
+  wheelSlots,
+  scrollRef,
+  children,
+}) {
+  const styles = useLayoutStyles();
+  const insets = useSafeAreaInsets();
+  const { width, isTablet, guestScale } = useWindowLayout();
+  const padding = isTablet ? 48 : spacing.lg;
+  const formPadding = {
+    paddingTop: insets.top + spacing.md,
+    paddingRight: insets.right + padding,
+    paddingBottom: insets.bottom + spacing.md,
+  };
+
+  return (
+    <View style={styles.columns}>
+      <Backdrop centerX={26} centerY={62} />
+      <View
+        style={[
+          styles.signColumn,
+          { paddingLeft: insets.left + padding, paddingTop: insets.top + padding / 3 },
+        ]}
+      >
+        {topBar}
+        <Headline
+          headline={headline}
+          grandPrize={grandPrize}
+          size={(isTablet ? 50 : 36) * guestScale}
+        />
+        <View style={styles.signWheel}>
+          <PrizeWheel size={width * (isTablet ? 0.45 : 0.36)} slots={wheelSlots} />
+        </View>
+      </View>
+      <View style={styles.formColumn}>
+        <KeyboardAwareScrollView
+          ref={scrollRef}
+          bottomOffset={isTablet ? TABLET_KEYBOARD_OFFSET : PHONE_KEYBOARD_OFFSET}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.centeredContent, formPadding]}
+        >
+          <View style={[styles.card, isTablet && styles.tabletCard]}>{children}</View>
+        </KeyboardAwareScrollView>
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,25 @@
+import { createStyles } from "../../../theme/createStyles";
+import { radii, spacing } from "../../../theme/tokens";
+
+export const useStyles = createStyles((colors) => ({
+  fill: { flex: 1 },
+  card: { padding: 0 },
+  tabletCard: { maxWidth: 600 },
+  wideCard: { maxWidth: 960 },
+  content: { flexShrink: 1, gap: spacing.sm, padding: spacing.lg },
+  body: { flexShrink: 1, gap: spacing.md },
+  columns: { flexDirection: "row" },
+  code: { justifyContent: "center" },
+  handles: { flexGrow: 1, justifyContent: "center", gap: spacing.sm },
+  handle: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.sm,
+    padding: spacing.md,
+    borderRadius: radii.control,
+    borderWidth: 1,
+    borderColor: colors.divider,
+  },
+  compactHandle: { paddingVertical: 6 },
+  selectedHandle: { borderColor: colors.primary, backgroundColor: colors.primaryContainer },
+}));
