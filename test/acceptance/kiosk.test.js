@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
-import { getWheelDegrees } from "../helpers/getWheelDegrees";
 import { buildHandles, buildLead } from "../../dev/records";
+import { getWheelDegrees } from "../helpers/getWheelDegrees";
 import {
   advanceSeconds,
   enterPin,
