@@ -1,1 +1,3 @@
-export const settingsRoutes = {};
+import Settings from "../screens/admin/Settings";
+
+export const settingsRoutes = { Settings };

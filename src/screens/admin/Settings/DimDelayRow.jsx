@@ -1,0 +1,56 @@
+import { useState } from "react";
+import { View } from "react-native";
+import FieldError from "../../../components/atoms/FieldError/FieldError";
+import ListRow from "../../../components/molecules/ListRow/ListRow";
+import Stepper from "../../../components/molecules/Stepper/Stepper";
+import { MAX_DIM_DELAY_SEC, MIN_DIM_DELAY_SEC } from "../../../domain/settings";
+import { useWindowLayout } from "../../../theme/useWindowLayout";
+import { useActions, useStoreState } from "../../shared/AppProvider";
+import { styles } from "./styles";
+
+const SECONDS_PER_MINUTE = 60;
+
+// Above this font scale, the stepper leaves too little width for the text beside it.
+const MAX_INLINE_FONT_SCALE = 1.3;
+
+export default function DimDelayRow() {
+  const { setDimDelay } = useActions();
+  const { fontScale } = useWindowLayout();
+  const dimDelaySec = useStoreState((state) => state.settings.dimDelaySec);
+  const [error, setError] = useState(null);
+  const isStepperInline = fontScale <= MAX_INLINE_FONT_SCALE;
+
+  async function handleChange(delaySec) {
+    const result = await setDimDelay(delaySec);
+    setError(result.error ?? null);
+  }
+
+  const stepper = (
+    <Stepper
+      label="dim delay"
+      value={dimDelaySec}
+      valueText={`${dimDelaySec / SECONDS_PER_MINUTE} min`}
+      min={MIN_DIM_DELAY_SEC}
+      max={MAX_DIM_DELAY_SEC}
+      step={SECONDS_PER_MINUTE}
+      onChange={handleChange}
+    />
+  );
+
+  return (
+    <>
+      <ListRow
+        icon="moon-outline"
+        title="Dim after"
+        subtitle="Saves battery"
+        trailing={isStepperInline && stepper}
+      />
+      {!isStepperInline && <View style={styles.rowFooter}>{stepper}</View>}
+      {error && (
+        <View style={styles.rowFooter}>
+          <FieldError message={error} />
+        </View>
+      )}
+    </>
+  );
+}
