@@ -17,10 +17,11 @@ export const DEFAULT_BRANDING = {
   customRules: "",
 };
 
+// Non-breaking spaces make each headline wrap at its comma.
 const DEFAULT_HEADLINES = {
-  spin: "Sign up, spin to win",
-  drawing: "Sign up, enter to win",
-  choice: "Sign up for a chance to win",
+  spin: "Sign up, spin\u00a0to\u00a0win",
+  drawing: "Sign up, enter\u00a0to\u00a0win",
+  choice: "Sign up, play\u00a0to\u00a0win",
 };
 
 export function getHeadline({ headline }, rewardMode) {

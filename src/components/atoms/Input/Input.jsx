@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { TextInput, View } from "react-native";
+import { useTextScale } from "../../../theme/textScale";
 import { useColors } from "../../../theme/ThemeProvider";
 import { useActivity } from "../ActivityTracker/ActivityTracker";
 import AppText from "../AppText/AppText";
@@ -21,6 +22,8 @@ export default function Input({
   const colors = useColors();
   const { reportActivity } = useActivity();
   const [isFocused, setIsFocused] = useState(false);
+  const textScale = useTextScale();
+  const largeStyle = { minHeight: 54 * textScale, fontSize: 19 * textScale };
 
   function handleChangeText(text) {
     reportActivity();
@@ -29,7 +32,7 @@ export default function Input({
 
   return (
     <View style={[styles.frame, isFocused && styles.focused, hasError && styles.invalid]}>
-      {icon && <Icon name={icon} size={isLarge ? 22 : 20} color="onSurfaceVariant" />}
+      {icon && <Icon name={icon} size={isLarge ? 22 * textScale : 20} color="onSurfaceVariant" />}
       {prefix && <AppText color="onSurfaceVariant">{prefix}</AppText>}
       <TextInput
         aria-label={label}
@@ -39,7 +42,7 @@ export default function Input({
         onChangeText={handleChangeText}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
-        style={[styles.input, isLarge && styles.large, inputProps.multiline && styles.multiline]}
+        style={[styles.input, isLarge && largeStyle, inputProps.multiline && styles.multiline]}
       />
       {trailing}
     </View>

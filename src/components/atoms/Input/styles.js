@@ -28,6 +28,5 @@ export const useStyles = createStyles((colors) => ({
     outlineStyle: "solid",
     outlineWidth: 0,
   },
-  large: { minHeight: 54, fontSize: 19 },
   multiline: { minHeight: 104, paddingVertical: spacing.md, textAlignVertical: "top" },
 }));

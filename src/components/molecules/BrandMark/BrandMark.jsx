@@ -3,6 +3,8 @@ import { View } from "react-native";
 import DisplayText from "../../atoms/DisplayText/DisplayText";
 import { useStyles } from "./styles";
 
+const MAX_SHORT_NAME_LENGTH = 26;
+
 /** The vendor's logo and business name on a kiosk background. `size` is the font size. */
 export default function BrandMark({ businessName, logoUri, size, align = "left" }) {
   const styles = useStyles();
@@ -22,7 +24,7 @@ export default function BrandMark({ businessName, logoUri, size, align = "left" 
       )}
       {businessName !== "" && (
         <DisplayText
-          size={size}
+          size={businessName.length > MAX_SHORT_NAME_LENGTH ? size * 0.8 : size}
           weight="bold"
           color="kioskCaption"
           align={logoUri ? "left" : align}

@@ -17,13 +17,13 @@ const TURN_PERIOD_MS = 40_000;
 export default function BrightLayout() {
   const styles = useStyles();
   const { isLandscape, isTall, guestScale } = useWindowLayout();
-  const safeAreaPadding = useSafeAreaPadding();
+  const safeAreaPadding = useSafeAreaPadding(isLandscape ? 12 : 0);
   const { businessName, logoUri, headline, grandPrize, wheelSlots } = useKioskContent();
   const progress = useLoopProgress(TURN_PERIOD_MS);
   const rotation = useDerivedValue(() => progress.get() * 360);
 
   const align = isLandscape ? "left" : "center";
-  const spacing = { gap: 10 * guestScale, padding: 20 * guestScale };
+  const textSpacing = { gap: 10 * guestScale, padding: 20 * guestScale };
   const wheel = <FittedWheel slots={wheelSlots} rotation={rotation} isBlinking />;
   const brandMark = (
     <BrandMark businessName={businessName} logoUri={logoUri} size={19 * guestScale} align={align} />
@@ -38,11 +38,11 @@ export default function BrightLayout() {
   );
 
   if (isLandscape) {
-    const titleSize = 70 * guestScale;
+    const titleSize = 76 * guestScale;
     return (
       <View style={[styles.row, safeAreaPadding]}>
         <Backdrop centerX={70} />
-        <View style={[styles.sideTexts, { gap: spacing.gap }]}>
+        <View style={[styles.sideTexts, { gap: textSpacing.gap }]}>
           {brandMark}
           {/* The width wraps the title after its first word. */}
           <DisplayText size={titleSize} style={{ width: titleSize * 3.4 }}>
@@ -58,12 +58,12 @@ export default function BrightLayout() {
   return (
     <View style={[styles.column, safeAreaPadding]}>
       <Backdrop />
-      <View style={[styles.centeredTexts, spacing, styles.aboveWheel]}>
+      <View style={[styles.centeredTexts, textSpacing, styles.aboveWheel]}>
         {brandMark}
         <DisplayText size={62 * guestScale}>Tap to win</DisplayText>
       </View>
       {wheel}
-      <View style={[styles.centeredTexts, spacing, styles.belowWheel]}>
+      <View style={[styles.centeredTexts, textSpacing, styles.belowWheel]}>
         {isTall && <TapHint size={52 * guestScale} />}
         {offer}
       </View>

@@ -5,7 +5,7 @@ export const useStyles = createStyles((colors) => ({
   root: { flex: 1, overflow: "hidden" },
   row: { flex: 1, flexDirection: "row", alignItems: "center" },
   column: { flex: 1, justifyContent: "center" },
-  sideTexts: { width: "40%", marginLeft: "5%", alignItems: "flex-start" },
+  sideTexts: { width: "37%", marginLeft: "4%", alignItems: "flex-start" },
   centeredTexts: { alignItems: "center" },
   aboveWheel: { gap: 0, paddingBottom: "2%" },
   belowWheel: { paddingTop: 0 },

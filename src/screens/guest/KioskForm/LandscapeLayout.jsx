@@ -37,17 +37,21 @@ export default function LandscapeLayout({
       <View
         style={[
           styles.signColumn,
-          { paddingLeft: insets.left + padding, paddingTop: insets.top + padding / 3 },
+          {
+            width: isTablet ? "44%" : "36%",
+            paddingLeft: insets.left + padding,
+            paddingTop: insets.top + padding / 3,
+          },
         ]}
       >
         {topBar}
         <Headline
           headline={headline}
           grandPrize={grandPrize}
-          size={(isTablet ? 50 : 36) * guestScale}
+          size={(isTablet ? 50 : 32) * guestScale}
         />
         <View style={styles.signWheel}>
-          <PrizeWheel size={width * (isTablet ? 0.45 : 0.36)} slots={wheelSlots} />
+          <PrizeWheel size={width * (isTablet ? 0.45 : 0.3)} slots={wheelSlots} />
         </View>
       </View>
       <View style={styles.formColumn}>

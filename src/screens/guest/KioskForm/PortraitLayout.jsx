@@ -57,7 +57,7 @@ export default function PortraitLayout({
             >
               <PrizeWheel size={wheelSize} slots={isTablet ? wheelSlots : undefined} />
             </View>
-            <View style={{ marginRight: wheelSize * (isTablet ? 0.7 : 0.6) }}>
+            <View style={{ marginRight: wheelSize * (isTablet ? 0.74 : 0.6) }}>
               <Headline
                 headline={headline}
                 grandPrize={grandPrize}

@@ -6,6 +6,7 @@ import Input from "../../../components/atoms/Input/Input";
 import PressableView from "../../../components/atoms/PressableView/PressableView";
 import Field from "../../../components/molecules/Field/Field";
 import { completeEmail } from "../../../domain/emailCompletions";
+import { sizes } from "../../../theme/tokens";
 import { useWindowLayout } from "../../../theme/useWindowLayout";
 import ConsentCheckboxes from "./ConsentCheckboxes";
 import DomainChips from "./DomainChips";
@@ -26,7 +27,7 @@ const PRIVATE_INPUT_PROPS = {
 
 export default function SignUpFields({ form, shouldFocusEmail, onOpenRules }) {
   const styles = useFieldStyles();
-  const { isTall } = useWindowLayout();
+  const { fontScale, isTall } = useWindowLayout();
   const isScreenFocused = useIsFocused();
   const emailInputRef = useRef(null);
   const nameInputRef = useRef(null);
@@ -79,11 +80,13 @@ export default function SignUpFields({ form, shouldFocusEmail, onOpenRules }) {
         </PressableView>
       )}
 
-      {notice ? (
-        <Notice notice={notice} onFix={() => setValue("email", notice.suggestedEmail)} />
-      ) : (
-        <DomainChips email={values.email} onPick={applyDomain} />
-      )}
+      <View style={{ minHeight: sizes.touchTarget * Math.max(fontScale, 1) }}>
+        {notice ? (
+          <Notice notice={notice} onFix={() => setValue("email", notice.suggestedEmail)} />
+        ) : (
+          <DomainChips email={values.email} onPick={applyDomain} />
+        )}
+      </View>
 
       <Field label="Name" isOptional>
         <Input

@@ -27,7 +27,7 @@ export const useLayoutStyles = createStyles((colors) => ({
   },
 
   columns: { flex: 1, flexDirection: "row", gap: spacing.xl, overflow: "hidden" },
-  signColumn: { width: "44%" },
+  signColumn: { gap: spacing.xs },
   signWheel: { alignItems: "center" },
   formColumn: { flex: 1 },
   centeredContent: { flexGrow: 1, justifyContent: "center" },
@@ -37,7 +37,7 @@ export const useLayoutStyles = createStyles((colors) => ({
     borderRadius: radii.dialog,
     backgroundColor: colors.surface,
   },
-  tabletCard: { paddingHorizontal: 28, paddingTop: 28, paddingBottom: spacing.sm },
+  tabletCard: { paddingTop: CARD_PADDING, paddingBottom: spacing.xs },
 }));
 
 export const useFieldStyles = createStyles((colors) => ({
@@ -48,8 +48,8 @@ export const useFieldStyles = createStyles((colors) => ({
   spaciousFields: { gap: 10 },
   clearButton: { position: "absolute", top: 0, right: 0 },
 
-  chipScroller: { flexGrow: 0, marginRight: -CARD_PADDING },
-  chips: { minHeight: sizes.touchTarget, gap: spacing.sm, paddingRight: CARD_PADDING },
+  chipScroller: { marginRight: -CARD_PADDING },
+  chips: { gap: spacing.sm, paddingRight: CARD_PADDING },
   chip: {
     justifyContent: "center",
     paddingHorizontal: 14,
@@ -57,7 +57,7 @@ export const useFieldStyles = createStyles((colors) => ({
     backgroundColor: colors.primaryContainer,
   },
   notice: {
-    minHeight: sizes.touchTarget,
+    flexGrow: 1,
     flexDirection: "row",
     alignItems: "center",
     gap: spacing.sm,
@@ -66,7 +66,12 @@ export const useFieldStyles = createStyles((colors) => ({
   },
   noticeMessage: { fontSize: 14 },
 
-  checkboxRow: { minHeight: sizes.control, alignSelf: "stretch", gap: spacing.md },
+  checkboxRow: {
+    minHeight: sizes.control,
+    alignSelf: "stretch",
+    gap: spacing.md,
+    paddingVertical: 2,
+  },
   checkbox: { borderRadius: 8 },
   uncheckedBox: { borderWidth: 2, borderColor: colors.controlOutline },
 

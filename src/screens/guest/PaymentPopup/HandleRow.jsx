@@ -6,17 +6,20 @@ import PressableView from "../../../components/atoms/PressableView/PressableView
 import { useWindowLayout } from "../../../theme/useWindowLayout";
 import { useStyles } from "./styles";
 
-const MAX_SHORT_HANDLE_LENGTH = 17;
+const MIN_FONT_SIZE = 15;
+// The font size times the character count that fits on one line of a small phone.
+const LINE_CAPACITY = 400;
 
 export default function HandleRow({ handle, isCompact, isSelected, onPress }) {
   const styles = useStyles();
   const { guestScale } = useWindowLayout();
-  const shortHandleSize = isCompact ? 20 : 24;
-  const size = (handle.handle.length > MAX_SHORT_HANDLE_LENGTH ? 18 : shortHandleSize) * guestScale;
+  const text = handle.handle.replace(/^https:\/\//i, "");
+  const maxFontSize = isCompact ? 18 : 24;
+  const fontSize = Math.max(Math.min(LINE_CAPACITY / text.length, maxFontSize), MIN_FONT_SIZE);
 
   return (
     <PressableView
-      label={`${handle.label}, ${handle.handle}`}
+      label={`${handle.label}, ${text}`}
       aria-selected={isSelected}
       onPress={onPress}
       style={[
@@ -25,15 +28,15 @@ export default function HandleRow({ handle, isCompact, isSelected, onPress }) {
         isSelected && styles.selectedHandle,
       ]}
     >
-      <View style={styles.fill}>
-        <AppText variant="caption" color="onSurfaceVariant">
+      <View style={styles.handleHeader}>
+        <AppText variant="caption" color="onSurfaceVariant" style={styles.fill}>
           {handle.label}
         </AppText>
-        <DisplayText size={size} color="onSurface" allowFontScaling>
-          {handle.handle}
-        </DisplayText>
+        {handle.url && <Icon name="qr-code-outline" size={16 * guestScale} />}
       </View>
-      {handle.url && <Icon name="qr-code-outline" size={22} />}
+      <DisplayText size={fontSize * guestScale} weight="bold" color="onSurface" allowFontScaling>
+        {text}
+      </DisplayText>
     </PressableView>
   );
 }

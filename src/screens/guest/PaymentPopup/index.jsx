@@ -14,6 +14,7 @@ import HandleRow from "./HandleRow";
 import { useStyles } from "./styles";
 
 const MAX_FULL_SIZE_HANDLE_COUNT = 3;
+const MAX_SHORT_NAME_LENGTH = 22;
 
 /** Closes on any tap that does not select another QR code. The kiosk's idle timer also closes it. */
 export default function PaymentPopup({ onClose }) {
@@ -26,6 +27,7 @@ export default function PaymentPopup({ onClose }) {
   const [selectedId, setSelectedId] = useState(handles.find(({ url }) => url !== null)?.id);
   const selectedHandle = handles.find(({ id }) => id === selectedId);
 
+  const hasShortName = businessName !== "" && businessName.length <= MAX_SHORT_NAME_LENGTH;
   const isCompact = handles.length > MAX_FULL_SIZE_HANDLE_COUNT;
   const hasColumns = isLandscape && selectedHandle !== undefined;
   const qrSize = isLandscape ? 230 * guestScale : height * (isCompact ? 0.25 : 0.3);
@@ -43,9 +45,13 @@ export default function PaymentPopup({ onClose }) {
         { maxHeight },
       ]}
     >
-      <Pressable accessible={false} onPress={onClose} style={styles.content}>
+      <Pressable
+        accessible={false}
+        onPress={onClose}
+        style={[styles.content, { padding: spacing.lg * guestScale }]}
+      >
         <DisplayText role="heading" size={21 * guestScale} color="onSurface" align="center">
-          {businessName ? `Pay ${businessName}` : "Ways to pay"}
+          {hasShortName ? `Pay ${businessName}` : "Ways to pay"}
         </DisplayText>
         <View style={[styles.body, hasColumns && styles.columns]}>
           {selectedHandle && (
@@ -65,7 +71,7 @@ export default function PaymentPopup({ onClose }) {
             nestedScrollEnabled
             persistentScrollbar
             style={hasColumns && styles.fill}
-            contentContainerStyle={styles.handles}
+            contentContainerStyle={[styles.handles, isCompact && styles.compactHandles]}
           >
             {handles.map((handle) => (
               <HandleRow
