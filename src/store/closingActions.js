@@ -13,22 +13,18 @@ import {
 const RESET_CONFIRMATION_WORD = "RESET";
 
 export function createClosingActions(context) {
-  const { actions, storage, getState, setState, createQueuedAction, commit, commitCurrentEvent } =
-    context;
+  const { actions, storage, getState, setState } = context;
+  const { createQueuedAction, createEventAction, commit, commitCurrentEvent } = context;
 
   /** The first step of a reset. Once it is stored, the next launch can finish the rest. */
-  const markEventClosed = createQueuedAction(async ({ requiresExport }) => {
+  const markEventClosed = createEventAction(async ({ requiresExport }) => {
     const state = getState();
-    const event = selectCurrentEvent(state);
-    if (event === null) {
-      return { error: "This event is already closed." };
-    }
     if (requiresExport && !selectIsExportConfirmed(state)) {
       return { error: "Export the CSV before you reset." };
     }
     const { leadCount, buyerCount, consentCount } = selectLeadCounts(state);
     const events = upsertRecord(state.events, {
-      ...event,
+      ...selectCurrentEvent(state),
       status: "closed",
       closedAt: getCurrentTimestamp(),
       leadCount,
@@ -65,7 +61,7 @@ export function createClosingActions(context) {
   return {
     purgeClosedEvents,
 
-    saveSurvey: createQueuedAction(async (form, { groupingSeparator }) => {
+    saveSurvey: createEventAction(async (form, { groupingSeparator }) => {
       const { values, fieldErrors } = parseSurveyForm(form, { groupingSeparator });
       if (fieldErrors) {
         return { fieldErrors };
@@ -81,10 +77,10 @@ export function createClosingActions(context) {
       await commitCurrentEvent({ status: "closing" });
     }),
 
-    reopenEvent: createQueuedAction(() => commitCurrentEvent({ status: "open" })),
+    reopenEvent: createEventAction(() => commitCurrentEvent({ status: "open" })),
 
     /** Records that the vendor has the exported CSV, which allows `closeAndReset`. */
-    confirmExport: createQueuedAction(async () => {
+    confirmExport: createEventAction(async () => {
       if (selectHasMissingLeads(getState())) {
         return { error: "That file is missing the leads that couldn't be read." };
       }

@@ -4,7 +4,8 @@ import { removeRecord } from "../domain/records.js";
 import { selectCurrentEvent } from "./selectors.js";
 
 export function createEventActions(context) {
-  const { actions, services, getState, createQueuedAction, commit, commitCurrentEvent } = context;
+  const { actions, services, getState } = context;
+  const { createQueuedAction, createEventAction, commit, commitCurrentEvent } = context;
 
   const removeEventRecords = createQueuedAction(async (eventId) => {
     // The event goes first, so that an interruption cannot leave it listed without its survey.
@@ -26,7 +27,7 @@ export function createEventActions(context) {
       await commit({ events: [...getState().events, event], drawingWins: [], draft: [] });
     }),
 
-    updateEvent: createQueuedAction(async (form) => {
+    updateEvent: createEventAction(async (form) => {
       const { values, fieldErrors } = parseEventForm(form);
       if (fieldErrors) {
         return { fieldErrors };

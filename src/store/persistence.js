@@ -30,6 +30,15 @@ export function createPersistence({ storage, getState, setState }) {
     };
   }
 
+  /** As `createQueuedAction`, for an action on the current event, which a reset may have closed. */
+  function createEventAction(action) {
+    return createQueuedAction((...parameters) =>
+      selectCurrentEvent(getState()) === null
+        ? { error: "This event is already closed." }
+        : action(...parameters),
+    );
+  }
+
   /** Writes `changes` (see `storage.write`), then applies them to state. Call it in the queue. */
   async function commit(changes) {
     await storage.write(changes);
@@ -67,6 +76,7 @@ export function createPersistence({ storage, getState, setState }) {
 
   return {
     createQueuedAction,
+    createEventAction,
     commit,
     commitCurrentEvent,
     commitInMemoryFirst,

@@ -1,4 +1,4 @@
-const ANDROID_READ_LIMIT_BYTES = 2 * 1024 * 1024;
+export const ANDROID_READ_LIMIT_BYTES = 2 * 1024 * 1024;
 
 /** An AsyncStorage test double with the faults of the native implementations. */
 export function createFaultyStorage(initialEntries = []) {
