@@ -13,7 +13,7 @@ import {
 const RESET_CONFIRMATION_WORD = "RESET";
 
 export function createClosingActions(context) {
-  const { actions, storage, getState, setState } = context;
+  const { actions, storage, getState } = context;
   const { createQueuedAction, createEventAction, commit, commitCurrentEvent } = context;
 
   /** The first step of a reset. Once it is stored, the next launch can finish the rest. */
@@ -31,8 +31,7 @@ export function createClosingActions(context) {
       buyerCount,
       consentCount,
     });
-    await storage.write({ events });
-    setState({ events, leadPages: [], unreadablePageIndexes: [], hasExitedKiosk: false });
+    await commit({ events }, { leadPages: [], unreadablePageIndexes: [], hasExitedKiosk: false });
   });
 
   /** The second step of a reset: deletes the leads, wins, draft and backups of closed events. */

@@ -3,12 +3,14 @@ import { upsertRecord } from "../domain/records.js";
 import { StorageWriteError } from "../storage/errors.js";
 import { createTaskQueue } from "../storage/taskQueue.js";
 import { selectCurrentEvent } from "./selectors.js";
+import { createStateWriter } from "./stateWriter.js";
 
 const WRITE_FAILED_MESSAGE = "We couldn't save that. Free up space on this device and try again.";
 
 /** Creates the functions through which every action writes. */
 export function createPersistence({ storage, getState, setState }) {
   const enqueue = createTaskQueue();
+  const writer = createStateWriter({ storage, getState });
 
   /**
    * Wraps `action` to run in the write queue, so that it reads state that no other write is
@@ -39,14 +41,17 @@ export function createPersistence({ storage, getState, setState }) {
     );
   }
 
-  /** Writes `changes` (see `storage.write`), then applies them to state. Call it in the queue. */
-  async function commit(changes) {
-    await storage.write(changes);
+  /**
+   * Writes `changes` (see `storage.write`), then applies them and `unstoredState` to state in one
+   * update. Call it in the queue.
+   */
+  async function commit(changes, unstoredState) {
+    await writer.writeChanges(changes);
     const { leadPage, ...nextState } = changes;
     if (leadPage) {
       nextState.leadPages = replacePage(getState().leadPages, leadPage.pageIndex, leadPage.leads);
     }
-    setState(nextState);
+    setState({ ...nextState, ...unstoredState });
   }
 
   function commitCurrentEvent(fields) {
@@ -64,9 +69,7 @@ export function createPersistence({ storage, getState, setState }) {
     }
   }
 
-  const writeCollectionFromState = createQueuedAction((name) =>
-    storage.write({ [name]: getState()[name] }),
-  );
+  const writeCollectionFromState = createQueuedAction(writer.writeCollection);
 
   /** Updates state at once and queues the write, for changes that a full disk must not block. */
   function commitInMemoryFirst(name, value) {
@@ -80,6 +83,7 @@ export function createPersistence({ storage, getState, setState }) {
     commit,
     commitCurrentEvent,
     commitInMemoryFirst,
+    ensureLeadsStored: writer.ensureLeadsStored,
     withdrawExportConfirmation,
   };
 }

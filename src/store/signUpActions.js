@@ -23,6 +23,8 @@ export function createSignUpActions(context) {
   }
 
   async function updateExistingLead(lead, consent) {
+    // The guest is about to see this ticket, even if nothing below needs a write.
+    await context.ensureLeadsStored();
     const isConsentChanged = consent !== "none" && consent !== getLeadConsent(lead);
     const isBuyer = lead.isBuyer || getState().isNextGuestBuyer;
     if (isConsentChanged || isBuyer !== lead.isBuyer) {
