@@ -24,7 +24,10 @@ export function createEventActions(context) {
       }
       const id = services.crypto.createId();
       const event = createEventRecord({ id, createdAt: getCurrentTimestamp(), values });
-      await commit({ events: [...getState().events, event], drawingWins: [], draft: [] });
+      // An unfinished reset leaves these behind. They are cleared in a write of their own, because
+      // a multiSet is not atomic and the new event must not inherit them.
+      await commit({ drawingWins: [], draft: [] });
+      await commit({ events: [...getState().events, event] });
     }),
 
     updateEvent: createEventAction(async (form) => {
