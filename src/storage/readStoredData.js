@@ -61,10 +61,7 @@ async function readLeadPages(asyncStorage, storedKeys, event) {
   const leadPages = [];
   const unreadablePageIndexes = [];
   for (let pageIndex = 0; pageIndex <= lastPageIndex; pageIndex += 1) {
-    const key = getLeadPageKey(event.id, pageIndex);
-    // An interrupted first sign-up of a page can store the event without creating the page.
-    const isUnwritten = pageIndex === lastPageIndex && !textsByKey.has(key);
-    const page = isUnwritten ? [] : parseLeadPage(textsByKey.get(key));
+    const page = parseLeadPage(textsByKey.get(getLeadPageKey(event.id, pageIndex)));
     if (page === null) {
       unreadablePageIndexes.push(pageIndex);
     }

@@ -6,7 +6,7 @@ import { MAX_LEAD_COUNT, parseContactForm } from "../domain/lead.js";
 import { findLeadByEmail } from "../domain/leadPages.js";
 import { upsertRecord } from "../domain/records.js";
 import { pickSlot } from "../domain/wheel.js";
-import { buildPageWithLead, commitLeadFields } from "./leadWrites.js";
+import { buildPageWithLead, commitLeadFields, ensureLeadPage } from "./leadWrites.js";
 import { selectAvailableSlots, selectCurrentEvent, selectLeadCounts } from "./selectors.js";
 
 const SIGN_UPS_PER_BACKUP = 25;
@@ -59,6 +59,7 @@ export function createSignUpActions(context) {
       updatedAt: timestamp,
     };
 
+    await ensureLeadPage(context, lead);
     await commit({
       leadPage: buildPageWithLead(state.leadPages, lead),
       events: upsertRecord(state.events, countSignUp(event, lead)),
