@@ -7,6 +7,10 @@ const EMPTY_DRAFT_VALUES = { email: "", name: "", consent: "none" };
 // instead of being saved truncated.
 const MAX_VALUE_LENGTHS = { email: MAX_EMAIL_LENGTH + 1, name: MAX_NAME_LENGTH + 1 };
 
+// JSON escapes most of these as six characters. The stored draft is not padded, so it must stay
+// short enough for the iOS manifest (see MIN_VALUE_LENGTH in storage/format.js).
+const CONTROL_CHARACTERS = /[\u0000-\u001f]/g;
+
 /** `draft` is an array of `{ field, value, updatedAt }`. Returns `{ email, name, consent }`. */
 export function getDraftValues(draft) {
   const entries = draft.map(({ field, value }) => [field, value]);
@@ -14,8 +18,9 @@ export function getDraftValues(draft) {
 }
 
 export function upsertDraftEntry(draft, { field, value, updatedAt }) {
+  const storedValue = value.slice(0, MAX_VALUE_LENGTHS[field]).replace(CONTROL_CHARACTERS, " ");
   return [
     ...draft.filter((entry) => entry.field !== field),
-    { field, value: value.slice(0, MAX_VALUE_LENGTHS[field]), updatedAt },
+    { field, value: storedValue, updatedAt },
   ];
 }
