@@ -8,32 +8,49 @@ const FONT_SIZES = [0.115, 0.105, 0.095, 0.085, 0.075, 0.066, 0.058];
 const MAX_WIDE_SLICE_COUNT = 8;
 const LINE_HEIGHT_EM = 1.2;
 
-/** Estimates the advance width of `character` in Plus Jakarta Sans ExtraBold. */
+// Advance widths in Plus Jakarta Sans ExtraBold, rounded up by class. The first match applies.
+const CHARACTER_CLASSES = [
+  { pattern: /[ iIjl]/, widthEm: 0.29 },
+  { pattern: /[frtJ1.,:;!'’()]/, widthEm: 0.43 },
+  { pattern: /[mwMW%@#æÆœ—ЖМШЩЮ]/, widthEm: 1.07 },
+  { pattern: /[CGOQ&]/, widthEm: 0.88 },
+  { pattern: /[ADHNUV]/, widthEm: 0.74 },
+  { pattern: /[acehknsuvxyzEFLTZ235679]/, widthEm: 0.61 },
+  { pattern: /[!-~]/, widthEm: 0.7 },
+  // The remaining Latin, Greek and Cyrillic characters.
+  { pattern: /[\u00a1-\u052f]/, widthEm: 0.89 },
+  // Kana and CJK ideographs.
+  { pattern: /[\u3040-\u9fff]/, widthEm: 1.05 },
+];
+// The width of an emoji.
+const FALLBACK_WIDTH_EM = 1.25;
+
+// A line can break before a space, a kana or a CJK ideograph.
+const LINE_BREAK_PATTERN = /(?=[ \u3040-\u9fff])/;
+
 function estimateCharacterWidthEm(character) {
-  if (/[ .,:;!'|iIjl]/.test(character)) return 0.28;
-  if (/[frt1-]/.test(character)) return 0.43;
-  if (/[mwMW%@]/.test(character)) return 1.05;
-  if (/[A-Z\d&#$]/.test(character)) return 0.74;
-  // Code points past the Cyrillic block include CJK and emoji, which are full width.
-  return character.codePointAt(0) > 0x52f ? 1.25 : 0.63;
+  // An accented letter is as wide as its base letter, which NFD puts first.
+  const [baseCharacter] = character.normalize("NFD");
+  const characterClass = CHARACTER_CLASSES.find(({ pattern }) => pattern.test(baseCharacter));
+  return characterClass?.widthEm ?? FALLBACK_WIDTH_EM;
 }
 
 function estimateWidthEm(text) {
   return Array.from(text, estimateCharacterWidthEm).reduce((sum, width) => sum + width, 0);
 }
 
-/** Counts the lines of `label` when wrapped at spaces. A word that overflows gives Infinity. */
+/** Counts the lines of `label` when wrapped. A segment wider than a line gives Infinity. */
 function countWrappedLines(label, lineWidthEm) {
   const lines = [];
-  for (const word of label.split(" ")) {
-    if (estimateWidthEm(word) > lineWidthEm) {
+  for (const segment of label.split(LINE_BREAK_PATTERN)) {
+    if (estimateWidthEm(segment.trim()) > lineWidthEm) {
       return Infinity;
     }
-    const extendedLine = `${lines.at(-1)} ${word}`;
+    const extendedLine = `${lines.at(-1)}${segment}`;
     if (lines.length > 0 && estimateWidthEm(extendedLine) <= lineWidthEm) {
       lines[lines.length - 1] = extendedLine;
     } else {
-      lines.push(word);
+      lines.push(segment.trim());
     }
   }
   return lines.length;
