@@ -1,5 +1,5 @@
 import { pickRandomInteger } from "./random.js";
-import { assignPositions } from "./records.js";
+import { assignPositions, upsertRecord } from "./records.js";
 import { normalizeWhitespace } from "./text.js";
 import { buildParseResult, isIntegerInRange, validateText } from "./validation.js";
 
@@ -20,14 +20,22 @@ export const DEFAULT_WHEEL_SLOTS = assignPositions([
   { id: "default-6", label: "20% off", weight: 1, quantity: null },
 ]);
 
+/** Returns `{ quantity }`, which is null for blank `text`, or `{ error }`. */
+function parseQuantity(text) {
+  const ungroupedText = text.trim().replace(/^([1-9])[., ](\d{3})$/, "$1$2");
+  if (ungroupedText === "") {
+    return { quantity: null };
+  }
+  const quantity = Number(ungroupedText);
+  return /^\d+$/.test(ungroupedText) && isIntegerInRange(quantity, 1, MAX_SLOT_QUANTITY)
+    ? { quantity }
+    : { error: `Use a whole number from 1 to ${MAX_SLOT_QUANTITY}.` };
+}
+
 /** `form.quantity` is typed text, where blank means unlimited. */
 export function parseSlotForm(form) {
   const label = normalizeWhitespace(form.label);
-  const quantityText = form.quantity.trim().replace(/^([1-9])[., ](\d{3})$/, "$1$2");
-  const quantity = quantityText === "" ? null : Number(quantityText);
-  const isQuantityValid =
-    quantity === null ||
-    (/^\d+$/.test(quantityText) && isIntegerInRange(quantity, 1, MAX_SLOT_QUANTITY));
+  const { quantity, error: quantityError } = parseQuantity(form.quantity);
 
   return buildParseResult(
     { label, weight: form.weight, quantity },
@@ -39,9 +47,15 @@ export function parseSlotForm(form) {
       weight: isIntegerInRange(form.weight, MIN_SLOT_WEIGHT, MAX_SLOT_WEIGHT)
         ? null
         : `Use a weight from ${MIN_SLOT_WEIGHT} to ${MAX_SLOT_WEIGHT}.`,
-      quantity: isQuantityValid ? null : `Use a whole number from 1 to ${MAX_SLOT_QUANTITY}.`,
+      quantity: quantityError,
     },
   );
+}
+
+/** Returns `slots` with an unvalidated `form` applied. An invalid quantity counts as unlimited. */
+export function previewSlotForm(slots, form) {
+  const { quantity = null } = parseQuantity(form.quantity);
+  return upsertRecord(slots, { ...form, label: normalizeWhitespace(form.label), quantity });
 }
 
 /** Returns a message if `slots` is not a usable wheel, otherwise null. */
@@ -61,9 +75,25 @@ export function listAvailableSlots(slots, prizeWinCounts) {
   );
 }
 
-export function calculateChancePercent(slot, availableSlots) {
+/**
+ * Adds `winCount`, `remainingCount` (null if unlimited), `chancePercent` and `sliceIndex` (null if
+ * out of stock) to each of `slots`.
+ */
+export function summarizeSlots(slots, prizeWinCounts) {
+  const availableSlots = listAvailableSlots(slots, prizeWinCounts);
   const totalWeight = availableSlots.reduce((sum, { weight }) => sum + weight, 0);
-  return (slot.weight / totalWeight) * 100;
+
+  return slots.map((slot) => {
+    const winCount = prizeWinCounts[slot.id] ?? 0;
+    const isAvailable = availableSlots.includes(slot);
+    return {
+      ...slot,
+      winCount,
+      remainingCount: slot.quantity === null ? null : Math.max(slot.quantity - winCount, 0),
+      chancePercent: isAvailable ? (slot.weight * 100) / totalWeight : 0,
+      sliceIndex: isAvailable ? availableSlots.indexOf(slot) : null,
+    };
+  });
 }
 
 /** Picks a slot with the probability `weight / sum of weights`. */

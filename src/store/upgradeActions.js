@@ -2,7 +2,7 @@ import { getCurrentTimestamp } from "../domain/dates.js";
 
 const BILLING_TIMEOUT_MS = 20_000;
 
-/** Resolves with the outcome of `request`, or with "timeout" if that takes too long. */
+/** Resolves with the outcome of `request`, or with "timeout" after BILLING_TIMEOUT_MS. */
 function waitForOutcome(request) {
   return new Promise((resolve) => {
     const timer = setTimeout(() => resolve("timeout"), BILLING_TIMEOUT_MS);
@@ -23,7 +23,11 @@ export function createUpgradeActions({ services, getState, createQueuedAction, c
 
   /** Picks up a purchase that completed late. It never locks: offline, the cached value holds. */
   async function refreshUpgrade() {
-    if (!getState().settings.proUnlocked && (await billing.isUnlocked().catch(() => false))) {
+    const { loadStatus, settings } = getState();
+    if (loadStatus !== "ready" || settings.proUnlocked) {
+      return;
+    }
+    if (await billing.isUnlocked().catch(() => false)) {
       await storeUnlock();
     }
   }

@@ -37,6 +37,9 @@ export function createWheelActions({ services, getState, createQueuedAction, com
     moveWheelSlot: createProAction((slotId, offset) => {
       const { wheelSlots } = getState();
       const slot = wheelSlots.find(({ id }) => id === slotId);
+      if (slot === undefined) {
+        return { error: "That slot is no longer on the wheel." };
+      }
       const slots = removeRecord(wheelSlots, slotId);
       slots.splice(Math.max(slot.position + offset, 0), 0, slot);
       return commitSlots(slots);
