@@ -1,1 +1,3 @@
-export const leadRoutes = {};
+import Leads from "../screens/admin/Leads";
+
+export const leadRoutes = { Leads };
