@@ -1,3 +1,5 @@
+import LeadDetail from "../screens/admin/LeadDetail";
+import LeadEditor from "../screens/admin/LeadEditor";
 import Leads from "../screens/admin/Leads";
 
-export const leadRoutes = { Leads };
+export const leadRoutes = { Leads, LeadDetail, LeadEditor };
