@@ -1,4 +1,5 @@
 import { screen } from "@testing-library/react-native";
+import { Platform } from "react-native";
 import appConfig from "../../../app.json";
 import { buildHandles } from "../../../dev/records";
 import { advanceSeconds, pressButton } from "../../helpers/interactions";
@@ -31,6 +32,17 @@ test("shows the version from the app config", async () => {
   await openSettings();
 
   expect(screen.getByText(`Boothlight version ${appConfig.expo.version}`)).toBeOnTheScreen();
+});
+
+test("opens the lock guide of the device's platform", async () => {
+  const expectedStep = { ios: "Turn on Guided Access", android: "Turn on App pinning" }[
+    Platform.OS
+  ];
+  await openSettings();
+
+  await pressButton(/^Lock to this app/);
+
+  expect(screen.getByText(expectedStep)).toBeOnTheScreen();
 });
 
 describe("dim delay", () => {

@@ -3,14 +3,14 @@ import { Platform } from "react-native";
 const IOS_GUIDE = {
   featureName: "Guided Access",
   setupSteps: [
-    { title: "Turn on Guided Access", subtitle: "Open Settings > Accessibility > Guided Access." },
+    { title: "Turn on Guided Access", subtitle: "Settings > Accessibility > Guided Access" },
     {
       title: "Set a passcode",
       subtitle: "Tap Passcode Settings, then Set Guided Access Passcode.",
     },
     {
       title: "Set Display Auto-Lock to Never",
-      subtitle: "It's on the same page, and keeps the screen on.",
+      subtitle: "It's on the Guided Access page too.",
     },
   ],
   lockSteps: [
@@ -31,7 +31,7 @@ const ANDROID_GUIDE = {
   setupSteps: [
     {
       title: "Turn on App pinning",
-      subtitle: 'Open Settings > Security > App pinning. Not there? Search Settings for "pin".',
+      subtitle: 'Settings > Security > App pinning. Not there? Search Settings for "pin".',
     },
     {
       title: 'Turn on "Ask for PIN before unpinning"',

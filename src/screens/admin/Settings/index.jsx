@@ -46,33 +46,31 @@ export default function Settings({ navigation }) {
           </RowGroup>
         }
         right={
-          <>
-            <RowGroup title="Kiosk">
-              <DimDelayRow />
-              <ListRow
-                icon="keypad-outline"
-                title="Change PIN"
-                subtitle={`${MIN_PIN_LENGTH} to ${MAX_PIN_LENGTH} digits`}
-                onPress={() => navigation.navigate("ChangePin")}
-              />
-              <ListRow
-                icon="lock-closed-outline"
-                title="Lock to this app"
-                subtitle={`How to turn on ${lockGuide.featureName}`}
-                onPress={() => navigation.navigate("LockGuide")}
-              />
-            </RowGroup>
-            <RowGroup title="Boothlight Pro">
-              <ListRow
-                icon="sparkles-outline"
-                title="Upgrade"
-                subtitle={isProUnlocked ? "Pro is unlocked" : "Put your own prizes on the wheel"}
-                onPress={() => navigation.navigate("Upgrade")}
-              />
-            </RowGroup>
-          </>
+          <RowGroup title="Kiosk">
+            <DimDelayRow />
+            <ListRow
+              icon="keypad-outline"
+              title="Change PIN"
+              subtitle={`${MIN_PIN_LENGTH} to ${MAX_PIN_LENGTH} digits`}
+              onPress={() => navigation.navigate("ChangePin")}
+            />
+            <ListRow
+              icon="lock-closed-outline"
+              title="Lock to this app"
+              subtitle={`How to turn on ${lockGuide.featureName}`}
+              onPress={() => navigation.navigate("LockGuide")}
+            />
+          </RowGroup>
         }
       />
+      <RowGroup title="Boothlight Pro">
+        <ListRow
+          icon="sparkles-outline"
+          title="Upgrade"
+          subtitle={isProUnlocked ? "Pro is unlocked" : "Put your own prizes on the wheel"}
+          onPress={() => navigation.navigate("Upgrade")}
+        />
+      </RowGroup>
       <AppText variant="caption" color="onSurfaceVariant" align="center">
         Boothlight version {Constants.expoConfig?.version}
       </AppText>
