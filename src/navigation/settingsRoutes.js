@@ -1,3 +1,4 @@
+import Branding from "../screens/admin/Branding";
 import ChangePin from "../screens/admin/ChangePin";
 import HandleEditor from "../screens/admin/HandleEditor";
 import LockGuide from "../screens/admin/LockGuide";
@@ -10,4 +11,5 @@ export const settingsRoutes = {
   LockGuide,
   PaymentHandles,
   HandleEditor,
+  Branding,
 };
