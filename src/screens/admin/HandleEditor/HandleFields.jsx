@@ -1,11 +1,9 @@
-import { useRef } from "react";
 import ChipGroup from "../../../components/molecules/ChipGroup/ChipGroup";
 import Field from "../../../components/molecules/Field/Field";
 import TextField from "../../../components/molecules/TextField/TextField";
 import { HANDLE_FIELD_PROPS, LABEL_OPTIONS, OTHER_OPTION } from "./labelOptions";
 
-export default function HandleFields({ form }) {
-  const handleInputRef = useRef(null);
+export default function HandleFields({ form, handleInputRef }) {
   const { labelOption } = form.values;
   const hasCustomLabel = labelOption === OTHER_OPTION;
 

@@ -1,5 +1,4 @@
 import { useRef, useState } from "react";
-import { Keyboard } from "react-native";
 import Button from "../../../components/atoms/Button/Button";
 import IconButton from "../../../components/atoms/IconButton/IconButton";
 import AdminScreen from "../../../components/molecules/AdminScreen/AdminScreen";
@@ -22,10 +21,14 @@ export default function HandleEditor({ navigation, route }) {
   const { discardDialog, leaveScreen } = useLeaveGuard(form.isDirty);
   const [handleToDelete, setHandleToDelete] = useState(null);
   const scrollRef = useRef(null);
+  const handleInputRef = useRef(null);
 
-  function scrollToError() {
-    Keyboard.dismiss();
-    scrollRef.current.scrollTo({ y: 0 });
+  function scrollToError({ fieldErrors }) {
+    if (fieldErrors?.handle && !fieldErrors.label) {
+      handleInputRef.current.focus();
+    } else {
+      scrollRef.current.scrollTo({ y: 0 });
+    }
   }
 
   function handleSave() {
@@ -61,7 +64,7 @@ export default function HandleEditor({ navigation, route }) {
     >
       {form.error && <Banner tone="error" title={form.error} />}
       <Columns
-        left={<HandleFields form={form} />}
+        left={<HandleFields form={form} handleInputRef={handleInputRef} />}
         right={<HandlePreview {...form.handleFields} />}
       />
     </AdminScreen>
