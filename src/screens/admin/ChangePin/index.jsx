@@ -51,10 +51,10 @@ export default function ChangePin({ navigation }) {
     >
       {isSaved ? (
         <EmptyState
-          icon="checkmark"
+          icon="shield-checkmark"
           tone="success"
           title={SAVED_TITLE}
-          message="Use it the next time you leave the kiosk. Your leads and settings are as you left them."
+          message="Use it the next time you leave the kiosk. All your leads are still here."
         />
       ) : (
         <View style={styles.centered}>

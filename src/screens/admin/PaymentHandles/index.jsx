@@ -7,6 +7,7 @@ import RowGroup from "../../../components/molecules/RowGroup/RowGroup";
 import { MAX_HANDLE_COUNT } from "../../../domain/paymentHandles";
 import { buildPaymentUrl } from "../../../domain/paymentLinks";
 import { useStoreState } from "../../shared/AppProvider";
+import PayButtonIllustration from "./PayButtonIllustration";
 
 function HandleRow({ paymentHandle, onPress }) {
   const hasQrCode = buildPaymentUrl(paymentHandle) !== null;
@@ -40,9 +41,9 @@ export default function PaymentHandles({ navigation }) {
     >
       {paymentHandles.length === 0 ? (
         <EmptyState
-          icon="wallet-outline"
+          illustration={<PayButtonIllustration />}
           title="No handles yet"
-          message="Add your Cash App, Venmo, PayPal or Zelle, and the kiosk gets a Pay button that shows them to guests."
+          message="Add your Cash App, Venmo, PayPal or Zelle, and guests get a Pay button on the kiosk."
         />
       ) : (
         <>
