@@ -17,15 +17,40 @@ export function sumProfitCents(pastEvents) {
   return pastEvents.reduce((sum, { survey }) => sum + (survey?.netProfitCents ?? 0), 0);
 }
 
-/** Returns `{ venueType, averageProfitCents }` with the highest average, or null with no survey. */
-export function findBestVenue(pastEvents) {
-  const surveyedEvents = pastEvents.filter((event) => event.survey !== null);
+function listSurveyedEvents(pastEvents) {
+  return pastEvents.filter((event) => event.survey !== null);
+}
+
+/** Returns `{ venueType, averageProfitCents }` for each venue type with a survey, highest first. */
+export function rankVenueTypes(pastEvents) {
+  const surveyedEvents = listSurveyedEvents(pastEvents);
   const venueTypes = new Set(surveyedEvents.map((event) => event.venueType));
   const averages = Array.from(venueTypes, (venueType) => {
     const venueEvents = surveyedEvents.filter((event) => event.venueType === venueType);
     const averageProfitCents = Math.round(sumProfitCents(venueEvents) / venueEvents.length);
     return { venueType, averageProfitCents };
   });
-  averages.sort((first, second) => second.averageProfitCents - first.averageProfitCents);
-  return averages[0] ?? null;
+  return averages.sort((first, second) => second.averageProfitCents - first.averageProfitCents);
+}
+
+/**
+ * Maps the id of each event with a survey to `{ rank, magnitudePercent }`. Rank 1 is the highest
+ * profit. `magnitudePercent` is relative to the largest profit or loss.
+ */
+export function compareProfits(pastEvents) {
+  const surveys = listSurveyedEvents(pastEvents).map((event) => event.survey);
+  const profitsCents = surveys
+    .map((survey) => survey.netProfitCents)
+    .sort((first, second) => second - first);
+  // At least 1, because every event may have broken even.
+  const maxMagnitudeCents = Math.max(1, ...profitsCents.map(Math.abs));
+  return new Map(
+    surveys.map(({ eventId, netProfitCents }) => [
+      eventId,
+      {
+        rank: profitsCents.indexOf(netProfitCents) + 1,
+        magnitudePercent: (Math.abs(netProfitCents) * 100) / maxMagnitudeCents,
+      },
+    ]),
+  );
 }

@@ -1,8 +1,26 @@
-import { parseMoney } from "./money.js";
+import { formatPlainAmount, parseMoney } from "./money.js";
 import { buildParseResult, isIntegerInRange, validateText } from "./validation.js";
 
-export const MAX_VENUE_RATING = 5;
-export const MAX_CONDITIONS_LENGTH = 200;
+const MAX_CONDITIONS_LENGTH = 200;
+
+export const VENUE_RATING_LABELS = { 1: "Poor", 2: "Fair", 3: "Okay", 4: "Good", 5: "Great" };
+export const VENUE_RATINGS = Object.keys(VENUE_RATING_LABELS).map(Number);
+export const MAX_VENUE_RATING = VENUE_RATINGS.length;
+
+/** Builds the form that `parseSurveyForm` reads. It is blank if `survey` is null. */
+export function buildSurveyForm(survey, { decimalSeparator }) {
+  // `parseMoney` accepts no other separator, such as the Arabic one.
+  const separator = decimalSeparator === "," ? "," : ".";
+  const formatField = (field) => (survey ? formatPlainAmount(survey[field], separator) : "");
+  return {
+    venueRating: survey?.venueRating ?? null,
+    conditions: survey?.conditions ?? "",
+    totalSales: formatField("totalSalesCents"),
+    boothFee: formatField("boothFeeCents"),
+    cogs: formatField("cogsCents"),
+    otherCosts: formatField("otherCostsCents"),
+  };
+}
 
 /** `form` holds `venueRating` as a number or null, and every other field as typed text. */
 export function parseSurveyForm(form, { groupingSeparator }) {
