@@ -11,7 +11,10 @@ import {
 import { selectCurrentEvent, selectCurrentSurvey, selectLeadCounts } from "./selectors.js";
 
 // Share targets read the file after the share sheet has closed, so it cannot be deleted at once.
-const EXPORT_RETENTION_MS = 7 * 24 * 3_600_000;
+export const EXPORT_RETENTION_DAYS = 7;
+const EXPORT_RETENTION_MS = EXPORT_RETENTION_DAYS * 24 * 3_600_000;
+
+const FULL_CSV_SUFFIX = "leads";
 
 const EXPORT_FAILED_MESSAGE =
   "We couldn't create the file. Free up space on this device and try again.";
@@ -52,7 +55,7 @@ export function createExportActions({ services, getState, createQueuedAction }) 
         drawingWins: state.drawingWins,
         survey: selectCurrentSurvey(state),
       });
-      return writeExport(getExportPath(event, "leads"), text);
+      return writeExport(getExportPath(event, FULL_CSV_SUFFIX), text);
     }),
 
     exportMailingList: createQueuedAction(() => {
@@ -71,10 +74,16 @@ export function createExportActions({ services, getState, createQueuedAction }) 
       return writeExport(PAST_EVENTS_EXPORT_PATH, text);
     }),
 
-    /** Resolves with `{ path, modifiedAtMs }` of the event's full CSV, or null once it is gone. */
+    /**
+     * Resolves with `{ path, modifiedAtMs }` of the event's newest full CSV, or null if none is
+     * cached. It matches the suffix only, because the event may have been renamed since.
+     */
     async findEventExport(event) {
       const files = await cacheFiles.listFiles(getEventExportDirectory(event.id)).catch(() => []);
-      return files.find(({ path }) => path === getExportPath(event, "leads")) ?? null;
+      const [newestFile = null] = files
+        .filter(({ name }) => name.endsWith(`-${FULL_CSV_SUFFIX}.csv`))
+        .sort((first, second) => second.modifiedAtMs - first.modifiedAtMs);
+      return newestFile;
     },
 
     deleteExports(eventId) {
