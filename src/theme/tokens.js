@@ -110,7 +110,7 @@ export const kioskThemes = {
 };
 
 /** Opacities of the backdrop's layers. Its brightest point must keep text at 4.5:1. */
-export const backdropOpacity = { gradient: 0.68, rays: 0.035 };
+export const backdropOpacity = { gradient: 0.62, rays: 0.035 };
 
 export const sliceColors = [
   { fill: "#4F5FE0", label: "#FFFFFF" },
