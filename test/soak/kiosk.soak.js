@@ -16,6 +16,8 @@ async function runRound(roundIndex) {
     }
   }
   await advanceSeconds(5);
+  // The call records of the native module mocks would retain every rendered tree.
+  jest.clearAllMocks();
 }
 
 function countResources() {

@@ -1,4 +1,4 @@
-import { Pressable } from "react-native";
+import PressableView from "../../../components/atoms/PressableView/PressableView";
 import { useForegroundChange } from "../../shared/useForegroundChange";
 import BrightLayout from "./BrightLayout";
 import DimLayout from "./DimLayout";
@@ -16,13 +16,8 @@ export default function Attract({ navigation, route }) {
   });
 
   return (
-    <Pressable
-      role="button"
-      aria-label="Tap to win"
-      onPress={() => navigation.goBack()}
-      style={styles.root}
-    >
+    <PressableView label="Tap to win" onPress={() => navigation.goBack()} style={styles.root}>
       {route.params.isDimmed ? <DimLayout /> : <BrightLayout />}
-    </Pressable>
+    </PressableView>
   );
 }
