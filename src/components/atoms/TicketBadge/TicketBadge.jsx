@@ -9,7 +9,12 @@ export default function TicketBadge({ ticket }) {
   const styles = useStyles();
   return (
     <View style={styles.badge}>
-      <AppText variant="bodyStrong" color="primary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+      <AppText
+        variant="bodyStrong"
+        color="primary"
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        style={styles.number}
+      >
         #{ticket}
       </AppText>
     </View>

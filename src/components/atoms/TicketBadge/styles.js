@@ -11,4 +11,6 @@ export const useStyles = createStyles((colors) => ({
     borderRadius: radii.control,
     backgroundColor: colors.primaryContainer,
   },
+  // Tickets with the same digit count get the same width, so that rows align.
+  number: { fontVariant: ["tabular-nums"] },
 }));

@@ -1,8 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
 import Button from "../../../components/atoms/Button/Button";
+import Ticket from "../../../components/atoms/Ticket/Ticket";
 import EmptyState from "../../../components/molecules/EmptyState/EmptyState";
 import { selectCurrentEvent } from "../../../store/selectors";
 import { useStoreState } from "../../shared/AppProvider";
+
+const TICKET_WIDTH = 200;
 
 export default function NoEntries() {
   const navigation = useNavigation();
@@ -12,7 +15,11 @@ export default function NoEntries() {
     : "Once a guest enters the drawing at the kiosk, you can pick a winner here.";
 
   return (
-    <EmptyState icon="trophy-outline" title="No entries yet" message={message}>
+    <EmptyState
+      illustration={<Ticket label="Winning ticket" ticket="?" width={TICKET_WIDTH} isTilted />}
+      title="No entries yet"
+      message={message}
+    >
       {isSpinOnly && (
         <Button
           variant="outline"

@@ -6,6 +6,7 @@ import Confetti from "../../../components/atoms/Confetti/Confetti";
 import DisplayText from "../../../components/atoms/DisplayText/DisplayText";
 import Icon from "../../../components/atoms/Icon/Icon";
 import Ticket from "../../../components/atoms/Ticket/Ticket";
+import { useAnnouncement } from "../../../components/hooks/useAnnouncement";
 import GrandPrize from "../../../components/molecules/GrandPrize/GrandPrize";
 import { selectCurrentEvent } from "../../../store/selectors";
 import { useWindowLayout } from "../../../theme/useWindowLayout";
@@ -45,6 +46,7 @@ export default function ResultCard({ drawing, isEmailHidden }) {
   const { formatCount } = useDeviceFormat();
   const grandPrize = useStoreState((state) => selectCurrentEvent(state)?.grandPrize ?? "");
   const [cardWidth, setCardWidth] = useState(INITIAL_CARD_WIDTH);
+  useAnnouncement(status === "exhausted" && HEADLINES_BY_STATUS.exhausted);
 
   const showsEmail = status === "winner" && !isEmailHidden;
   const headline = showsEmail ? winningLead.email : HEADLINES_BY_STATUS[status];

@@ -11,12 +11,13 @@ export function getCardMetrics({ cardWidth, windowHeight, headlineLength }) {
   const ticketWidth = Math.min(cardWidth * 0.76, windowHeight * 0.44);
   const textWidth = cardWidth - 2 * spacing.lg;
   const singleLineSize = textWidth / (headlineLength * AVERAGE_CHARACTER_WIDTH_EM);
+  const captionSize = Math.max(ticketWidth * 0.054, MIN_FONT_SIZE);
   return {
     ticketWidth,
     minHeight: Math.min(cardWidth, windowHeight * 0.55),
     gap: ticketWidth * 0.08,
-    headlineSize: Math.max(Math.min(ticketWidth * 0.1, singleLineSize), MIN_FONT_SIZE),
-    captionSize: Math.max(ticketWidth * 0.054, MIN_FONT_SIZE),
+    headlineSize: Math.max(Math.min(ticketWidth * 0.1, singleLineSize), captionSize),
+    captionSize,
     prizeSize: Math.max(ticketWidth * 0.045, MIN_FONT_SIZE),
   };
 }

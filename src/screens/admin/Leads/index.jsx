@@ -1,11 +1,11 @@
 import { useDeferredValue, useState } from "react";
 import IconButton from "../../../components/atoms/IconButton/IconButton";
 import AdminScreen from "../../../components/molecules/AdminScreen/AdminScreen";
-import EmptyState from "../../../components/molecules/EmptyState/EmptyState";
-import { selectHasMissingLeads, selectLeadCounts } from "../../../store/selectors";
+import { selectLeadCounts } from "../../../store/selectors";
 import { useStoreState } from "../../shared/AppProvider";
 import MissingLeadsBanner from "../MissingLeadsBanner";
 import LeadList from "./LeadList";
+import NoLeads from "./NoLeads";
 import SearchControls from "./SearchControls";
 import ShareDialog from "./ShareDialog";
 
@@ -13,7 +13,6 @@ const EMPTY_SEARCH = { query: "", filter: "all" };
 
 export default function Leads({ navigation }) {
   const { leadCount } = useStoreState(selectLeadCounts);
-  const hasMissingLeads = useStoreState(selectHasMissingLeads);
   const [search, setSearch] = useState(EMPTY_SEARCH);
   const [isShareDialogOpen, setIsShareDialogOpen] = useState(false);
   // The field shows a keystroke before the list renders its results.
@@ -23,11 +22,7 @@ export default function Leads({ navigation }) {
     return (
       <AdminScreen title="Leads" onBack={navigation.goBack}>
         <MissingLeadsBanner />
-        <EmptyState
-          icon="people-outline"
-          title={hasMissingLeads ? "No leads to show" : "No leads yet"}
-          message="Start the kiosk, and every guest who signs up will be listed here."
-        />
+        <NoLeads />
       </AdminScreen>
     );
   }
