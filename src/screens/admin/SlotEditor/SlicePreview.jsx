@@ -11,7 +11,6 @@ import { styles } from "./styles";
 
 // A label is horizontal when its slice points right.
 const HORIZONTAL_LABEL_DEGREES = 90;
-const CROPPED_WIDTH_FRACTION = 0.48;
 // The panel width at which `scale` is 1.
 const REFERENCE_WIDTH = 358;
 
@@ -24,15 +23,17 @@ export default function SlicePreview({ slot, slots }) {
   const sliceDegrees = getSliceCenterDegrees(drawnSlots.indexOf(slot), drawnSlots.length);
   const rotation = useDerivedValue(() => HORIZONTAL_LABEL_DEGREES - sliceDegrees);
   const wheelSize = 380 * scale;
+  const caption = slot.sliceIndex === null ? "Out of stock" : "of all spins";
 
   return (
     <GuestTheme>
       <KioskPanel
         accessible
+        aria-label={`${formatChance(slot)} ${caption}`}
         onLayout={({ nativeEvent }) => setScale(nativeEvent.layout.width / REFERENCE_WIDTH)}
         style={[styles.panel, { height: 156 * scale }]}
       >
-        <View style={{ marginLeft: -wheelSize * CROPPED_WIDTH_FRACTION }}>
+        <View style={{ marginLeft: -wheelSize / 2 }}>
           <PrizeWheel size={wheelSize} slots={drawnSlots} rotation={rotation} />
         </View>
         <View style={styles.chance}>
@@ -40,7 +41,7 @@ export default function SlicePreview({ slot, slots }) {
             {formatChance(slot)}
           </DisplayText>
           <DisplayText size={14 * scale} weight="bold" color="kioskCaption" align="center">
-            {slot.sliceIndex === null ? "Out of stock" : "of all spins"}
+            {caption}
           </DisplayText>
         </View>
       </KioskPanel>

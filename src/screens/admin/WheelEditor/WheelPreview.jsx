@@ -13,7 +13,7 @@ const MAX_RESULT_SCALE = 1.4;
 function getPanelHeight({ isShort, isTablet, isTall }) {
   if (isShort) return 208;
   if (isTablet) return 440;
-  return isTall ? 280 : 232;
+  return isTall ? 256 : 232;
 }
 
 /** The wheel as guests see it, with the `resultLabel` of a test spin over it. */
