@@ -40,6 +40,9 @@ async function readCollections(asyncStorage, storedKeys) {
     }
   }
 
+  if (!collections.events.every(({ nextTicket }) => Number.isInteger(nextTicket))) {
+    throw new Error('Collection "events" has a record whose nextTicket is not an integer');
+  }
   // A default in place of lost settings would open PIN Setup to whoever holds the device.
   if (collections.events.length > 0 && !collections.settings.pinHash) {
     throw new Error('Collection "settings" has no pinHash although events are stored');
