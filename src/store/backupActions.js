@@ -39,7 +39,13 @@ export function createBackupActions({ services, getState, setState }) {
 
   async function refreshBackupFiles() {
     const files = await listBackupDirectory().catch(() => []);
-    setState({ backupFiles: files.filter(({ path, eventId }) => path === getBackupPath(eventId)) });
+    const paths = files.map(({ path }) => path);
+    // Replacing a file deletes it before the move, so a crash can leave only the temporary file.
+    const backupFiles = files.filter(
+      ({ path, eventId }) =>
+        path === getBackupPath(eventId) || !paths.includes(getBackupPath(eventId)),
+    );
+    setState({ backupFiles });
   }
 
   async function deleteBackupFiles(eventIds) {
