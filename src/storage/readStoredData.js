@@ -13,6 +13,9 @@ import {
   parseLeadPageKeys,
 } from "./format.js";
 
+// Limits the JSON text that is in memory at once to about 1 MB.
+const PAGES_PER_READ = 20;
+
 async function checkFormatVersion(asyncStorage, storedKeys) {
   if (!storedKeys.includes(FORMAT_VERSION_KEY)) {
     return;
@@ -53,24 +56,32 @@ async function readCollections(asyncStorage, storedKeys) {
   return collections;
 }
 
+/** Resolves with the page of each of `keys`, or null in place of an absent or unreadable one. */
+async function readPagesInBatches(asyncStorage, keys) {
+  const pages = [];
+  for (let startIndex = 0; startIndex < keys.length; startIndex += PAGES_PER_READ) {
+    const entries = await asyncStorage.multiGet(
+      keys.slice(startIndex, startIndex + PAGES_PER_READ),
+    );
+    pages.push(...entries.map(([, text]) => parseLeadPage(text)));
+  }
+  return pages;
+}
+
 async function readLeadPages(asyncStorage, storedKeys, event) {
   const storedPages = parseLeadPageKeys(storedKeys).filter(({ eventId }) => eventId === event.id);
-  const textsByKey = new Map(await asyncStorage.multiGet(storedPages.map(({ key }) => key)));
   const lastPageIndex = Math.max(
     getPageIndex(event.nextTicket - 1),
     ...storedPages.map(({ pageIndex }) => pageIndex),
   );
+  const pageIndexes = Array.from({ length: lastPageIndex + 1 }, (_, pageIndex) => pageIndex);
+  const keys = pageIndexes.map((pageIndex) => getLeadPageKey(event.id, pageIndex));
 
-  const leadPages = [];
-  const unreadablePageIndexes = [];
-  for (let pageIndex = 0; pageIndex <= lastPageIndex; pageIndex += 1) {
-    const page = parseLeadPage(textsByKey.get(getLeadPageKey(event.id, pageIndex)));
-    if (page === null) {
-      unreadablePageIndexes.push(pageIndex);
-    }
-    leadPages.push(page ?? []);
-  }
-  return { leadPages, unreadablePageIndexes };
+  const pages = await readPagesInBatches(asyncStorage, keys);
+  return {
+    leadPages: pages.map((page) => page ?? []),
+    unreadablePageIndexes: pageIndexes.filter((pageIndex) => pages[pageIndex] === null),
+  };
 }
 
 /** Any ticket of an unreadable page may have been issued, so sign-ups continue after it. */
