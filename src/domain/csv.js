@@ -1,4 +1,10 @@
-import { BYTE_ORDER_MARK, encodeFlagCell, encodeTextCell, joinRows } from "./csvEncoding.js";
+import {
+  BYTE_ORDER_MARK,
+  encodeFlagCell,
+  encodeTextCell,
+  joinCells,
+  joinRows,
+} from "./csvEncoding.js";
 import { formatLocalTimestamp } from "./dates.js";
 import { collectWinnerIds } from "./drawing.js";
 import { getVenueLabel } from "./event.js";
@@ -74,7 +80,7 @@ function encodeSummaryRows(event, survey) {
 
 export function encodeLeadRows(leads, drawingWins) {
   const winnerIds = collectWinnerIds(drawingWins);
-  return joinRows(leads.map((lead) => encodeLeadCells(lead, winnerIds.has(lead.id))));
+  return leads.map((lead) => joinCells(encodeLeadCells(lead, winnerIds.has(lead.id)))).join("");
 }
 
 /** Puts the header before `encodedLeadRows`, and a blank line and the summary after them. */

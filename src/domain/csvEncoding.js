@@ -19,7 +19,11 @@ export function encodeFlagCell(flag) {
   return flag ? "yes" : "no";
 }
 
-/** Joins rows of encoded cells. Every row ends with CRLF. */
+/** Joins encoded cells into one row, which ends with CRLF. */
+export function joinCells(cells) {
+  return `${cells.join(",")}\r\n`;
+}
+
 export function joinRows(rows) {
-  return rows.map((cells) => `${cells.join(",")}\r\n`).join("");
+  return rows.map(joinCells).join("");
 }

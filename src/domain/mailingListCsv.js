@@ -1,4 +1,4 @@
-import { encodeFlagCell, encodeTextCell, joinRows } from "./csvEncoding.js";
+import { encodeFlagCell, encodeTextCell, joinCells } from "./csvEncoding.js";
 import { formatLocalTimestamp } from "./dates.js";
 import { normalizeWhitespace } from "./text.js";
 
@@ -15,14 +15,14 @@ export function buildMailingListCsv({ event, leads }) {
     .filter((lead) => lead.marketingConsent)
     .map((lead) => {
       const [firstName, ...lastNameWords] = (lead.name ?? "").split(" ");
-      return [
+      return joinCells([
         encodeTextCell(lead.email),
         encodeTextCell(firstName),
         encodeTextCell(lastNameWords.join(" ")),
         encodeFlagCell(lead.marketingConsent),
         tagCell,
         encodeTextCell(`Opted in ${formatLocalTimestamp(lead.consentedAt)}: ${lead.consentText}`),
-      ];
+      ]);
     });
-  return joinRows([HEADERS, ...rows]);
+  return joinCells(HEADERS) + rows.join("");
 }
