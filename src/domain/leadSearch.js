@@ -9,9 +9,12 @@ const FILTER_PREDICATES = {
 
 const TICKET_QUERY = /^#? ?(\d+)$/;
 
-const listSearchTexts = memoizeByIdentity((page) =>
-  page.map((lead) => foldText(`${lead.email}\n${lead.name ?? ""}`)),
-);
+// Folding a page in one call is faster than folding each lead. The separators are safe, because
+// no email, name or normalized query contains a tab or a line break.
+const listSearchTexts = memoizeByIdentity((page) => {
+  const lines = page.map((lead) => `${lead.email}\t${lead.name ?? ""}`);
+  return foldText(lines.join("\n")).split("\n");
+});
 
 /**
  * Returns the leads that pass `filter` ("all", "buyers" or "optedIn") and whose email or name
