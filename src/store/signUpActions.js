@@ -11,7 +11,7 @@ import { selectAvailableSlots, selectCurrentEvent, selectLeadCounts } from "./se
 
 const SIGN_UPS_PER_BACKUP = 25;
 // Long enough for the ticket to render before the backup starts.
-const BACKUP_DELAY_MS = 1000;
+export const BACKUP_DELAY_MS = 1000;
 
 export function createSignUpActions(context) {
   const { actions, services, getState, setState, createQueuedAction, commit, commitInMemoryFirst } =
