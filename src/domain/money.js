@@ -15,6 +15,18 @@ const MESSAGES = {
   tooLarge: "Use an amount up to 9,999,999.99.",
 };
 
+/** Maps the digits and separators that other regions' keypads and formats use to ASCII. */
+function normalizeNumber(text) {
+  return (
+    text
+      .normalize("NFKC")
+      // The code point of an Arabic or Persian digit ends in that digit, in hexadecimal.
+      .replace(/[\u0660-\u0669\u06f0-\u06f9]/g, (digit) => digit.charCodeAt(0) % 16)
+      .replace(/\u066b/g, ".")
+      .replace(/[\s'’\u066c]/g, " ")
+  );
+}
+
 /** Splits `number` at its decimal separator. `fraction` is empty if it has none. */
 function splitAtDecimalSeparator(number, groupingSeparator) {
   const separatorIndex = Math.max(number.lastIndexOf("."), number.lastIndexOf(","));
@@ -40,10 +52,7 @@ export function parseMoney(text, { groupingSeparator }) {
   if (trimmed === "") return { amountCents: 0 };
   if (trimmed.length > MAX_TEXT_LENGTH) return { error: MESSAGES.tooLarge };
 
-  const number = trimmed
-    .replace(CURRENCY_SYMBOL, "")
-    .trim()
-    .replace(/[\s'’]/g, " ");
+  const number = normalizeNumber(trimmed.replace(CURRENCY_SYMBOL, "").trim());
   if (/^[-−–(].*\d/.test(number)) return { error: MESSAGES.negative };
   if (!/^[\d., ]+$/.test(number) || !/\d/.test(number)) return { error: MESSAGES.notNumeric };
 

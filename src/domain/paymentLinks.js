@@ -20,6 +20,9 @@ const PROVIDERS = [
   },
 ];
 
+// It fits some name patterns, but the account of that name may belong to someone else.
+const PHONE_NUMBER = /^(\d-?){10,15}$/;
+
 const HTTPS_LINK = /^https:\/\/[a-z\d-]+(\.[a-z\d-]+)+(:\d+)?([/?#]\S*)?$/i;
 
 function buildProviderUrl(provider, userName) {
@@ -40,7 +43,9 @@ function parseHttpsLink(text) {
 function parseUserName(text, label) {
   const providerKey = label.toLowerCase().replace(/\s/g, "");
   const provider = PROVIDERS.find(({ key }) => key === providerKey);
-  return provider ? buildProviderUrl(provider, text.replace(/^[$@]\s*/, "")) : null;
+  return provider && !PHONE_NUMBER.test(text)
+    ? buildProviderUrl(provider, text.replace(/^[$@]\s*/, ""))
+    : null;
 }
 
 /** Returns the https URL that pays `handle`, or null if that URL would be a guess. */

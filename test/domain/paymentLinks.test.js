@@ -19,6 +19,7 @@ test.each([
   ["Cash App", "$12345"],
   ["Cash App", "a".repeat(21)],
   ["Venmo", "abcd"],
+  ["Venmo", "555-123-4567"],
   ["Venmo", "a".repeat(31)],
   ["Venmo", "Juniper Candle"],
   ["PayPal", "pay@example.com"],
