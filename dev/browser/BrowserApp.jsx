@@ -4,6 +4,9 @@ import { deviceServices } from "../../src/services";
 import { loadDemo } from "../demoData";
 import { createBrowserServices } from "./createBrowserServices";
 
+// react-native-web ignores `thumbColor` while a switch is on.
+const SWITCH_THUMB_CSS = 'div:has(+ input[role="switch"]) { background: white !important }';
+
 async function prepareServices() {
   const url = new URL(window.location.href);
   if (url.searchParams.has("demo")) {
@@ -20,5 +23,10 @@ export default function BrowserApp() {
   useEffect(() => {
     prepareServices().then(setServices);
   }, []);
-  return services && <App services={services} />;
+  return (
+    <>
+      <style>{SWITCH_THUMB_CSS}</style>
+      {services && <App services={services} />}
+    </>
+  );
 }

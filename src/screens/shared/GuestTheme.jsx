@@ -1,7 +1,7 @@
 import { TextScaleContext } from "../../theme/textScale";
 import { KioskThemeProvider } from "../../theme/ThemeProvider";
 import { useWindowLayout } from "../../theme/useWindowLayout";
-import { useStoreState } from "../shared/AppProvider";
+import { useStoreState } from "./AppProvider";
 
 const TABLET_TEXT_SCALE = 1.2;
 

@@ -1,10 +1,12 @@
 import { useState } from "react";
 import { useServices } from "./AppProvider";
 import { useExclusiveTask } from "./useExclusiveTask";
+import { useOwnerAuthentication } from "./useOwnerAuthentication";
 
 /** Shares files one at a time, because Android rejects a second share while one is pending. */
 export function useCsvShare() {
-  const { cacheFiles, documentFiles, deviceAuthentication } = useServices();
+  const { cacheFiles, documentFiles } = useServices();
+  const authenticateOwner = useOwnerAuthentication();
   const { runTask, isPending } = useExclusiveTask();
   const [shareError, setShareError] = useState(null);
 
@@ -36,15 +38,15 @@ export function useCsvShare() {
      */
     shareBackup: (backupFile, { requiresPasscode }) =>
       runTask(async () => {
-        const hasPasscode = await deviceAuthentication.isAvailable();
-        if (requiresPasscode && !hasPasscode) {
+        const outcome = await authenticateOwner("Share your leads");
+        if (requiresPasscode && outcome === "noPasscode") {
           setShareError(
             "Set a passcode on this device first, so that only you can get the backup.",
           );
           return;
         }
         setShareError(null);
-        if (!hasPasscode || (await deviceAuthentication.authenticate("Share your leads"))) {
+        if (outcome !== "denied") {
           await openShareSheet(documentFiles, backupFile.path);
         }
       }),

@@ -2,12 +2,12 @@ import { View } from "react-native";
 import DisplayText from "../../../components/atoms/DisplayText/DisplayText";
 import Icon from "../../../components/atoms/Icon/Icon";
 import BrandMark from "../../../components/molecules/BrandMark/BrandMark";
+import Headline from "../../../components/molecules/Headline/Headline";
 import KioskPanel from "../../../components/molecules/KioskPanel/KioskPanel";
 import PrizeWheel from "../../../components/molecules/PrizeWheel/PrizeWheel";
 import { getHeadline } from "../../../domain/branding";
 import { normalizeWhitespace } from "../../../domain/text";
 import { useWindowLayout } from "../../../theme/useWindowLayout";
-import Headline from "../../guest/KioskForm/Headline";
 import { usePreviewStyles } from "./styles";
 
 const MAX_SCALE = 1.4;

@@ -6,17 +6,17 @@ import AdminScreen from "../../../components/molecules/AdminScreen/AdminScreen";
 import EmptyState from "../../../components/molecules/EmptyState/EmptyState";
 import PinHeader from "../../../components/molecules/PinHeader/PinHeader";
 import { useWindowLayout } from "../../../theme/useWindowLayout";
-import { useServices } from "../../shared/AppProvider";
 import CurrentPinPad from "../../shared/CurrentPinPad";
 import NewPinPad from "../../shared/NewPinPad";
 import { useExclusiveTask } from "../../shared/useExclusiveTask";
+import { useOwnerAuthentication } from "../../shared/useOwnerAuthentication";
 import { useSuccessFeedback } from "../../shared/useSuccessFeedback";
 import { styles } from "./styles";
 
 const SAVED_TITLE = "PIN changed";
 
 export default function ChangePin({ navigation }) {
-  const { deviceAuthentication } = useServices();
+  const authenticateOwner = useOwnerAuthentication();
   const { isShort } = useWindowLayout();
   const { runTask } = useExclusiveTask();
   const [isVerified, setIsVerified] = useState(false);
@@ -25,8 +25,7 @@ export default function ChangePin({ navigation }) {
 
   // A device without a passcode has nothing to check, and a guest cannot reach this screen.
   async function verifyDeviceOwner() {
-    const hasPasscode = await deviceAuthentication.isAvailable();
-    if (!hasPasscode || (await deviceAuthentication.authenticate("Reset your Boothlight PIN"))) {
+    if ((await authenticateOwner("Reset your Boothlight PIN")) !== "denied") {
       setIsVerified(true);
     }
   }

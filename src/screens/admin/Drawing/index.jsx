@@ -6,7 +6,7 @@ import Columns from "../../../components/molecules/Columns/Columns";
 import ListRow from "../../../components/molecules/ListRow/ListRow";
 import RowGroup from "../../../components/molecules/RowGroup/RowGroup";
 import SwitchRow from "../../../components/molecules/SwitchRow/SwitchRow";
-import GuestTheme from "../../guest/GuestTheme";
+import GuestTheme from "../../shared/GuestTheme";
 import { useSuccessFeedback } from "../../shared/useSuccessFeedback";
 import MissingLeadsBanner from "../MissingLeadsBanner";
 import EarlierWinners from "./EarlierWinners";

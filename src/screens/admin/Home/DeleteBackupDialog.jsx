@@ -1,35 +1,28 @@
-import { useState } from "react";
-import Dialog from "../../../components/molecules/Dialog/Dialog";
-import { useActions, useServices } from "../../shared/AppProvider";
+import ActionDialog from "../../shared/ActionDialog";
+import { useActions } from "../../shared/AppProvider";
+import { useOwnerAuthentication } from "../../shared/useOwnerAuthentication";
 
 export default function DeleteBackupDialog({ backupFile, onClose }) {
   const { deleteBackups } = useActions();
-  const { deviceAuthentication } = useServices();
-  const [error, setError] = useState(null);
+  const authenticateOwner = useOwnerAuthentication();
 
-  async function handleConfirm() {
-    // After a storage wipe anyone can set a new PIN, so the PIN does not protect the backup.
-    const hasPasscode = await deviceAuthentication.isAvailable();
-    if (hasPasscode && !(await deviceAuthentication.authenticate("Delete your backup"))) {
-      return;
+  // After a storage wipe anyone can set a new PIN, so the PIN does not protect the backup.
+  async function deleteBackup() {
+    if ((await authenticateOwner("Delete your backup")) === "denied") {
+      return { ok: false, error: "Enter this device's passcode to delete the backup." };
     }
-    const result = await deleteBackups([backupFile.eventId]);
-    if (result.ok) {
-      onClose();
-    } else {
-      setError(result.error);
-    }
+    return deleteBackups([backupFile.eventId]);
   }
 
   return (
-    <Dialog
+    <ActionDialog
       icon="trash-outline"
       tone="error"
       title="Delete this backup?"
       message="It may be the only copy of those leads. This can't be undone."
-      error={error}
       confirmLabel="Delete"
-      onConfirm={handleConfirm}
+      action={deleteBackup}
+      onSuccess={onClose}
       onDismiss={onClose}
     />
   );

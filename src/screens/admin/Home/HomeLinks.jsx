@@ -1,10 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
 import ListRow from "../../../components/molecules/ListRow/ListRow";
 import RowGroup from "../../../components/molecules/RowGroup/RowGroup";
-import { listPastEvents, sumProfitCents } from "../../../domain/pastEvents";
+import { sumProfitCents } from "../../../domain/pastEvents";
 import { selectLeadCounts } from "../../../store/selectors";
 import { useStoreState } from "../../shared/AppProvider";
 import { useDeviceFormat } from "../../shared/useDeviceFormat";
+import { usePastEvents } from "../results/usePastEvents";
 
 function useDrawingSubtitle() {
   const { formatCount } = useDeviceFormat();
@@ -19,9 +20,7 @@ function useDrawingSubtitle() {
 
 function usePastEventsSubtitle() {
   const { formatCount, formatMoney } = useDeviceFormat();
-  const events = useStoreState((state) => state.events);
-  const surveys = useStoreState((state) => state.surveys);
-  const pastEvents = listPastEvents(events, surveys);
+  const pastEvents = usePastEvents();
   if (pastEvents.length === 0) {
     return "See which events pay";
   }

@@ -32,7 +32,7 @@ export default function SignUpChart() {
       <Card style={styles.emptyChart}>
         <AppText variant="bodyStrong">{title}</AppText>
         <AppText variant="caption" color="onSurfaceVariant">
-          Your busiest hours show here once guests sign up.
+          Your busiest hours will show here.
         </AppText>
       </Card>
     );

@@ -6,10 +6,10 @@ import Button from "../../../components/atoms/Button/Button";
 import IconButton from "../../../components/atoms/IconButton/IconButton";
 import AdminScreen from "../../../components/molecules/AdminScreen/AdminScreen";
 import Columns from "../../../components/molecules/Columns/Columns";
+import ActionDialog from "../../shared/ActionDialog";
 import { useActions } from "../../shared/AppProvider";
 import { useLeaveGuard } from "../../shared/useLeaveGuard";
 import ContactCard from "./ContactCard";
-import DestructiveActionDialog from "./DestructiveActionDialog";
 import NotesField from "./NotesField";
 import StatusRows from "./StatusRows";
 import { useLeadNotes } from "./useLeadNotes";
@@ -35,23 +35,27 @@ export default function ExistingLead({ lead }) {
 
   const dialogs = {
     withdraw: (
-      <DestructiveActionDialog
+      <ActionDialog
+        tone="error"
         icon="mail-outline"
         title="Stop updates for this guest?"
         message="They'll be left out of the mailing lists you export from now on. Only the guest can opt in again, at the kiosk."
         confirmLabel="Stop updates"
         action={() => withdrawLeadConsent(ticket)}
-        onClose={closeDialog}
+        onSuccess={closeDialog}
+        onDismiss={closeDialog}
       />
     ),
     delete: (
-      <DestructiveActionDialog
+      <ActionDialog
+        tone="error"
         icon="trash-outline"
         title="Delete this lead?"
         message={`Their email, name and notes will be removed, and ticket #${ticket} won't be given out again. This can't be undone.`}
         confirmLabel="Delete"
         action={() => deleteLead(ticket)}
-        onClose={closeDialog}
+        onSuccess={closeDialog}
+        onDismiss={closeDialog}
       />
     ),
   };

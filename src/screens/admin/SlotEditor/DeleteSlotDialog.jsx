@@ -1,14 +1,13 @@
 import Dialog from "../../../components/molecules/Dialog/Dialog";
 import { removeRecord } from "../../../domain/records";
 import { validateWheel } from "../../../domain/wheel";
+import ActionDialog from "../../shared/ActionDialog";
 import { useActions, useStoreState } from "../../shared/AppProvider";
-import { useForm } from "../../shared/useForm";
 
 /** Asks before it deletes `slot`, or names the rule that the remaining slots would break. */
 export default function DeleteSlotDialog({ slot, onDeleted, onDismiss }) {
   const { deleteWheelSlot } = useActions();
   const wheelSlots = useStoreState((state) => state.wheelSlots);
-  const form = useForm({ initialValues: {}, onSubmit: () => deleteWheelSlot(slot.id) });
   const ruleMessage = validateWheel(removeRecord(wheelSlots, slot.id));
 
   if (ruleMessage) {
@@ -23,14 +22,14 @@ export default function DeleteSlotDialog({ slot, onDeleted, onDismiss }) {
     );
   }
   return (
-    <Dialog
+    <ActionDialog
       icon="trash-outline"
       tone="error"
       title="Delete this slot?"
       message={`“${slot.label}” leaves the wheel. Guests who already won it keep their prize.`}
-      error={form.error}
       confirmLabel="Delete"
-      onConfirm={() => form.submit({ onSuccess: onDeleted })}
+      action={() => deleteWheelSlot(slot.id)}
+      onSuccess={onDeleted}
       onDismiss={onDismiss}
     />
   );

@@ -5,7 +5,7 @@ import DisplayText from "../../../components/atoms/DisplayText/DisplayText";
 import KioskPanel from "../../../components/molecules/KioskPanel/KioskPanel";
 import PrizeWheel from "../../../components/molecules/PrizeWheel/PrizeWheel";
 import { getSliceCenterDegrees } from "../../../domain/wheelGeometry";
-import GuestTheme from "../../guest/GuestTheme";
+import GuestTheme from "../../shared/GuestTheme";
 import { useSlotFormat } from "../useSlotFormat";
 import { styles } from "./styles";
 

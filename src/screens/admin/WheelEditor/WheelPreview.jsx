@@ -4,7 +4,7 @@ import Confetti from "../../../components/atoms/Confetti/Confetti";
 import KioskPanel from "../../../components/molecules/KioskPanel/KioskPanel";
 import FittedWheel from "../../../components/molecules/PrizeWheel/FittedWheel";
 import { useWindowLayout } from "../../../theme/useWindowLayout";
-import GuestTheme from "../../guest/GuestTheme";
+import GuestTheme from "../../shared/GuestTheme";
 import { useStyles } from "./styles";
 
 // At a larger scale, the result of a 24 character label would cover the pointer.

@@ -2,10 +2,10 @@ import { View } from "react-native";
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Backdrop from "../../../components/atoms/Backdrop/Backdrop";
+import Headline from "../../../components/molecules/Headline/Headline";
 import PrizeWheel from "../../../components/molecules/PrizeWheel/PrizeWheel";
 import { spacing } from "../../../theme/tokens";
 import { useWindowLayout } from "../../../theme/useWindowLayout";
-import Headline from "./Headline";
 import { useLayoutStyles } from "./styles";
 
 // The space kept between the focused field and the keyboard. A phone has room for the row of

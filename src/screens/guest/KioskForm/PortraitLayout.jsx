@@ -2,10 +2,10 @@ import { ScrollView, View } from "react-native";
 import { KeyboardAvoidingView, useKeyboardState } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Backdrop from "../../../components/atoms/Backdrop/Backdrop";
+import Headline from "../../../components/molecules/Headline/Headline";
 import PrizeWheel from "../../../components/molecules/PrizeWheel/PrizeWheel";
 import { spacing } from "../../../theme/tokens";
 import { useWindowLayout } from "../../../theme/useWindowLayout";
-import Headline from "./Headline";
 import { useLayoutStyles } from "./styles";
 
 /** The form is a sheet under the headline, which gives up its space to the keyboard. */

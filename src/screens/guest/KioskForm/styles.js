@@ -9,11 +9,9 @@ export const LINK_HIT_SLOP = { top: 24, bottom: 6, left: 12, right: 12 };
 export const useLayoutStyles = createStyles((colors) => ({
   fill: { flex: 1 },
   grow: { flexGrow: 1 },
-  fullWidth: { alignSelf: "stretch" },
   hiddenCorner: { position: "absolute", top: 0, left: 0 },
   topBar: { minHeight: 64, flexDirection: "row", alignItems: "center", gap: spacing.md },
   payButton: { minHeight: sizes.touchTarget, borderRadius: radii.pill },
-  headline: { alignItems: "flex-start", gap: spacing.sm, paddingBottom: spacing.md },
 
   hero: { flexGrow: 1, justifyContent: "center" },
   collapsedHero: { height: 0, opacity: 0 },

@@ -3,16 +3,19 @@ import Button from "../../../components/atoms/Button/Button";
 import FieldError from "../../../components/atoms/FieldError/FieldError";
 import Overlay from "../../../components/molecules/Overlay/Overlay";
 import PinHeader from "../../../components/molecules/PinHeader/PinHeader";
-import { useActions, useServices } from "../../shared/AppProvider";
+import { useActions } from "../../shared/AppProvider";
 import CurrentPinPad from "../../shared/CurrentPinPad";
 import NewPinPad from "../../shared/NewPinPad";
+import { useExclusiveTask } from "../../shared/useExclusiveTask";
 import { useIdleTimeout } from "../../shared/useIdleTimeout";
+import { useOwnerAuthentication } from "../../shared/useOwnerAuthentication";
 import { PIN_PROMPT_TIMEOUT_MS } from "../timing";
 import DestinationPicker from "./DestinationPicker";
 
 export default function PinPrompt({ onClose }) {
   const { exitKiosk, setNextGuestBuyer } = useActions();
-  const { deviceAuthentication } = useServices();
+  const authenticateOwner = useOwnerAuthentication();
+  const { runTask } = useExclusiveTask();
   const [destination, setDestination] = useState("home");
   const [isResettingPin, setIsResettingPin] = useState(false);
   const [resetError, setResetError] = useState(null);
@@ -28,9 +31,9 @@ export default function PinPrompt({ onClose }) {
   }
 
   async function handleForgotPin() {
-    if (await deviceAuthentication.isAvailable()) {
-      setIsResettingPin(await deviceAuthentication.authenticate("Reset your Boothlight PIN"));
-    } else {
+    const outcome = await authenticateOwner("Reset your Boothlight PIN");
+    setIsResettingPin(outcome === "granted");
+    if (outcome === "noPasscode") {
       setResetError("This device has no passcode, so only the PIN opens the kiosk.");
     }
   }
@@ -58,7 +61,11 @@ export default function PinPrompt({ onClose }) {
               {resetError ? (
                 <FieldError message={resetError} />
               ) : (
-                <Button variant="text" label="Forgot PIN?" onPress={handleForgotPin} />
+                <Button
+                  variant="text"
+                  label="Forgot PIN?"
+                  onPress={() => runTask(handleForgotPin)}
+                />
               )}
             </>
           }
