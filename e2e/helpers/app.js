@@ -45,7 +45,7 @@ export async function enterPin(page, pin = DEMO_PIN) {
 }
 
 export async function holdHiddenCorner(page) {
-  await page.mouse.move(30, 30);
+  await getButton(page, "Vendor access").hover();
   await page.mouse.down();
   await advanceSeconds(page, 3.1);
   await page.mouse.up();
