@@ -21,6 +21,8 @@ module.exports = defineConfig({
     locale: "en-US",
     launchOptions: {
       executablePath: process.env.CHROMIUM_PATH ?? which.sync("chromium"),
+      // Hinting on Linux rounds glyph widths, which phones do not.
+      args: ["--font-render-hinting=none"],
     },
   },
   webServer: {

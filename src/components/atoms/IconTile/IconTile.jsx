@@ -5,9 +5,10 @@ import { styles } from "./styles";
 
 /** `tone` is "primary", "success", "warning" or "error". */
 export default function IconTile({ icon, tone = "primary", isLarge = false }) {
-  const backgroundColor = useColors()[`${tone}Container`];
+  const colors = useColors();
+  const colorStyle = { backgroundColor: colors[`${tone}Container`], borderColor: colors.divider };
   return (
-    <View style={[styles.tile, isLarge && styles.large, { backgroundColor }]}>
+    <View style={[styles.tile, isLarge && styles.large, colorStyle]}>
       <Icon name={icon} color={tone} size={isLarge ? 26 : 20} />
     </View>
   );

@@ -6,9 +6,9 @@ import PressableView from "../../../components/atoms/PressableView/PressableView
 import { useWindowLayout } from "../../../theme/useWindowLayout";
 import { useStyles } from "./styles";
 
-const MIN_FONT_SIZE = 15;
+const MIN_FONT_SIZE = 14;
 // The font size times the character count that fits on one line of a small phone.
-const LINE_CAPACITY = 400;
+const LINE_CAPACITY = 440;
 
 export default function HandleRow({ handle, isCompact, isSelected, onPress }) {
   const styles = useStyles();
