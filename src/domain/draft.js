@@ -4,8 +4,8 @@ import { MAX_NAME_LENGTH } from "./lead.js";
 const EMPTY_DRAFT_VALUES = { email: "", name: "", consent: "none" };
 
 // One character over each limit: a large paste stays cheap to store, and still fails validation
-// instead of being saved truncated.
-const MAX_VALUE_LENGTHS = { email: MAX_EMAIL_LENGTH + 1, name: MAX_NAME_LENGTH + 1 };
+// instead of being saved truncated. A character of a name can take two code units.
+const MAX_VALUE_LENGTHS = { email: MAX_EMAIL_LENGTH + 1, name: 2 * (MAX_NAME_LENGTH + 1) };
 
 // JSON escapes most of these as six characters. The stored draft is not padded, so it must stay
 // short enough for the iOS manifest (see MIN_VALUE_LENGTH in storage/format.js).

@@ -11,6 +11,11 @@ export function foldText(text) {
     .toLowerCase();
 }
 
+/** Counts code points, because `length` counts an emoji as two. */
+export function countCharacters(text) {
+  return text.replace(/[\udc00-\udfff]/g, "").length;
+}
+
 export function formatInteger(value, groupingSeparator) {
   return String(value).replace(/\B(?=(\d{3})+$)/g, groupingSeparator);
 }

@@ -1,9 +1,11 @@
+import { countCharacters } from "./text.js";
+
 /** Returns a message if `text` is too long, or is empty while `requiredMessage` is set. */
 export function validateText(text, { maxLength, requiredMessage = null }) {
   if (text === "") {
     return requiredMessage;
   }
-  return text.length > maxLength ? `Use ${maxLength} characters or fewer.` : null;
+  return countCharacters(text) > maxLength ? `Use ${maxLength} characters or fewer.` : null;
 }
 
 export function isIntegerInRange(value, min, max) {

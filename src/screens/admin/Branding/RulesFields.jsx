@@ -3,11 +3,12 @@ import Card from "../../../components/atoms/Card/Card";
 import Field from "../../../components/molecules/Field/Field";
 import TextField from "../../../components/molecules/TextField/TextField";
 import { BRANDING_MAX_LENGTHS } from "../../../domain/branding";
+import { countCharacters } from "../../../domain/text";
 import { useDeviceFormat } from "../../shared/useDeviceFormat";
 
 export default function RulesFields({ form, contactDetailsRef, customRulesRef }) {
   const { formatNumber } = useDeviceFormat();
-  const rulesLength = formatNumber(form.values.customRules.length);
+  const rulesLength = formatNumber(countCharacters(form.values.customRules));
   const maxRulesLength = formatNumber(BRANDING_MAX_LENGTHS.customRules);
 
   return (

@@ -6,6 +6,7 @@ import Input from "../../../components/atoms/Input/Input";
 import Banner from "../../../components/molecules/Banner/Banner";
 import Field from "../../../components/molecules/Field/Field";
 import { MAX_NOTES_LENGTH } from "../../../domain/lead";
+import { countCharacters } from "../../../domain/text";
 import { styles } from "./styles";
 
 const MAX_VISIBLE_LINE_COUNT = 5;
@@ -52,12 +53,12 @@ export default function NotesField({ notes }) {
         {isSaved && <SaveStatus {...SAVED_STATUS} />}
         {saveError && <SaveStatus {...FAILED_STATUS} />}
         <AppText
-          aria-label={`${text.length} of ${MAX_NOTES_LENGTH} characters`}
+          aria-label={`${countCharacters(text)} of ${MAX_NOTES_LENGTH} characters`}
           variant="caption"
           color="onSurfaceVariant"
           style={styles.notesCounter}
         >
-          {text.length} / {MAX_NOTES_LENGTH}
+          {countCharacters(text)} / {MAX_NOTES_LENGTH}
         </AppText>
       </View>
     </Field>
