@@ -3,6 +3,7 @@ import { sizes } from "./tokens";
 
 const SHORT_WINDOW_HEIGHT = 500;
 const TALL_WINDOW_HEIGHT = 760;
+const LARGE_FONT_SCALE = 1.3;
 const REFERENCE_PHONE_WIDTH = 390;
 
 export function useWindowLayout() {
@@ -11,6 +12,8 @@ export function useWindowLayout() {
     width,
     height,
     fontScale,
+    /** Controls that share a row at the default font scale need a row each. */
+    hasLargeText: fontScale > LARGE_FONT_SCALE,
     isLandscape: width > height,
     isTablet: Math.min(width, height) >= sizes.tabletBreakpoint,
     /** A landscape window with room for two columns of text at the current font scale. */

@@ -4,4 +4,5 @@ import { spacing } from "../../../theme/tokens";
 export const styles = StyleSheet.create({
   row: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
   figure: { flexGrow: 1 },
+  halfRow: { minWidth: "45%" },
 });

@@ -16,8 +16,6 @@ const MONEY_FIELDS = [
   { field: "otherCosts", label: "Other costs", ...LAST_FIELD_PROPS },
 ];
 
-const MAX_TWO_COLUMN_FONT_SCALE = 1.3;
-
 /** "Use only digits." becomes "Booth fee: use only digits." */
 function prefixWithLabel(label, message) {
   return `${label}: ${message[0].toLowerCase()}${message.slice(1)}`;
@@ -26,7 +24,7 @@ function prefixWithLabel(label, message) {
 /** The messages go below the grid, because a column is too narrow for them. */
 export default function MoneyFields({ form }) {
   const styles = useStyles();
-  const { fontScale } = useWindowLayout();
+  const { hasLargeText } = useWindowLayout();
   const { currencySymbol, decimalSeparator } = useDeviceFormat();
   const invalidFields = MONEY_FIELDS.filter(({ field }) => form.fieldErrors[field]);
 
@@ -39,7 +37,7 @@ export default function MoneyFields({ form }) {
         {MONEY_FIELDS.map(({ field, ...fieldProps }) => (
           <View
             key={field}
-            style={fontScale > MAX_TWO_COLUMN_FONT_SCALE ? styles.fullRow : styles.halfRow}
+            style={hasLargeText ? styles.fullRow : styles.halfRow}
           >
             <TextField
               {...fieldProps}

@@ -10,15 +10,11 @@ import { styles } from "./styles";
 
 const SECONDS_PER_MINUTE = 60;
 
-// Above this font scale, the stepper leaves too little width for the text beside it.
-const MAX_INLINE_FONT_SCALE = 1.3;
-
 export default function DimDelayRow() {
   const { setDimDelay } = useActions();
-  const { fontScale } = useWindowLayout();
+  const { hasLargeText } = useWindowLayout();
   const dimDelaySec = useStoreState((state) => state.settings.dimDelaySec);
   const [error, setError] = useState(null);
-  const isStepperInline = fontScale <= MAX_INLINE_FONT_SCALE;
 
   async function handleChange(delaySec) {
     const result = await setDimDelay(delaySec);
@@ -43,9 +39,9 @@ export default function DimDelayRow() {
         icon="moon-outline"
         title="Dim after"
         subtitle="Saves battery"
-        trailing={isStepperInline && stepper}
+        trailing={!hasLargeText && stepper}
       />
-      {!isStepperInline && <View style={styles.rowFooter}>{stepper}</View>}
+      {hasLargeText && <View style={styles.rowFooter}>{stepper}</View>}
       {error && (
         <View style={styles.rowFooter}>
           <FieldError message={error} />

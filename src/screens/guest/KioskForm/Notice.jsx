@@ -6,6 +6,8 @@ import { useAnnouncement } from "../../../components/hooks/useAnnouncement";
 import { useColors } from "../../../theme/ThemeProvider";
 import { useFieldStyles } from "./styles";
 
+const MAX_FONT_SCALE = 1.4;
+
 const APPEARANCE_BY_TYPE = {
   error: { tone: "error", icon: "alert-circle-outline" },
   duplicate: { tone: "success", icon: "ticket-outline" },
@@ -17,17 +19,18 @@ export default function Notice({ notice: { type, message, detail }, onFix }) {
   const styles = useFieldStyles();
   const { tone, icon } = APPEARANCE_BY_TYPE[type];
   const style = [styles.notice, { backgroundColor: useColors()[`${tone}Container`] }];
+  const textProps = { color: tone, maxFontSizeMultiplier: MAX_FONT_SCALE };
   useAnnouncement(detail ? `${message} ${detail}` : message);
 
   const content = (
     <>
       <Icon name={icon} color={tone} />
       <View style={styles.fill}>
-        <AppText role="alert" variant="label" color={tone} style={styles.noticeMessage}>
+        <AppText role="alert" variant="label" {...textProps} style={styles.noticeMessage}>
           {message}
         </AppText>
         {detail && (
-          <AppText variant="caption" color={tone}>
+          <AppText variant="caption" {...textProps}>
             {detail}
           </AppText>
         )}
@@ -41,7 +44,7 @@ export default function Notice({ notice: { type, message, detail }, onFix }) {
   return (
     <PressableView label={`Fix it. ${message}`} onPress={onFix} style={style}>
       {content}
-      <AppText variant="bodyStrong" color={tone} style={styles.underlined}>
+      <AppText variant="bodyStrong" {...textProps} style={styles.underlined}>
         Fix it
       </AppText>
     </PressableView>

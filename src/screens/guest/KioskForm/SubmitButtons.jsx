@@ -6,11 +6,10 @@ import { useKioskContent } from "../useKioskContent";
 import { useFieldStyles } from "./styles";
 
 const LABELS = { spin: "Spin the wheel", drawing: "Enter the drawing" };
-const MAX_FONT_SCALE_FOR_ROW = 1.3;
 
 export default function SubmitButtons({ onSubmit }) {
   const styles = useFieldStyles();
-  const { fontScale, isTablet } = useWindowLayout();
+  const { hasLargeText, isTablet } = useWindowLayout();
   const { rewardMode } = useKioskContent();
 
   if (rewardMode !== "choice") {
@@ -31,7 +30,7 @@ export default function SubmitButtons({ onSubmit }) {
     labelStyle: isTablet ? styles.submitLabel : styles.choiceLabel,
   };
   return (
-    <View style={[styles.choices, fontScale <= MAX_FONT_SCALE_FOR_ROW && styles.choiceRow]}>
+    <View style={[styles.choices, !hasLargeText && styles.choiceRow]}>
       <Button
         variant="accent"
         label={LABELS.spin}

@@ -12,7 +12,7 @@ const LINE_CAPACITY = 440;
 
 export default function HandleRow({ handle, isCompact, isSelected, onPress }) {
   const styles = useStyles();
-  const { guestScale } = useWindowLayout();
+  const { guestScale, isShort } = useWindowLayout();
   const text = handle.handle.replace(/^https:\/\//i, "");
   const maxFontSize = isCompact ? 18 : 24;
   const fontSize = Math.max(Math.min(LINE_CAPACITY / text.length, maxFontSize), MIN_FONT_SIZE);
@@ -25,6 +25,7 @@ export default function HandleRow({ handle, isCompact, isSelected, onPress }) {
       style={[
         styles.handle,
         isCompact && styles.compactHandle,
+        isCompact && isShort && styles.gridHandle,
         isSelected && styles.selectedHandle,
       ]}
     >

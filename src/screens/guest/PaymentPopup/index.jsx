@@ -20,7 +20,7 @@ const MAX_SHORT_NAME_LENGTH = 22;
 export default function PaymentPopup({ onClose }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { height, isLandscape, isTablet, guestScale } = useWindowLayout();
+  const { height, isLandscape, isShort, isTablet, guestScale } = useWindowLayout();
   const businessName = useStoreState((state) => state.branding.businessName);
   const paymentHandles = useStoreState((state) => state.paymentHandles);
   const handles = paymentHandles.map((handle) => ({ ...handle, url: buildPaymentUrl(handle) }));
@@ -71,7 +71,11 @@ export default function PaymentPopup({ onClose }) {
             nestedScrollEnabled
             persistentScrollbar
             style={hasColumns && styles.fill}
-            contentContainerStyle={[styles.handles, isCompact && styles.compactHandles]}
+            contentContainerStyle={[
+              styles.handles,
+              isCompact && styles.compactHandles,
+              isCompact && isShort && styles.handleGrid,
+            ]}
           >
             {handles.map((handle) => (
               <HandleRow

@@ -12,6 +12,8 @@ export const useStyles = createStyles((colors) => ({
   code: { justifyContent: "center" },
   handles: { flexGrow: 1, justifyContent: "center", gap: spacing.sm },
   compactHandles: { gap: spacing.xs },
+  handleGrid: { flexDirection: "row", flexWrap: "wrap", alignContent: "center" },
+  gridHandle: { flexGrow: 1, flexBasis: "45%" },
   handleHeader: { flexDirection: "row", alignItems: "center", justifyContent: "space-between" },
   handle: {
     padding: spacing.md,
