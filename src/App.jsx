@@ -6,6 +6,7 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import ActivityTracker from "./components/atoms/ActivityTracker/ActivityTracker";
+import DoubleTapGuard from "./components/atoms/DoubleTapGuard/DoubleTapGuard";
 import AppNavigator from "./navigation/AppNavigator";
 import LoadFailure from "./screens/failure/LoadFailure";
 import RenderErrorBoundary from "./screens/failure/RenderErrorBoundary";
@@ -61,7 +62,9 @@ export default function App({ services }) {
             <SystemThemeProvider>
               <ActivityTracker>
                 <StatusBar style="auto" />
-                <Startup />
+                <DoubleTapGuard>
+                  <Startup />
+                </DoubleTapGuard>
               </ActivityTracker>
             </SystemThemeProvider>
           </AppProvider>

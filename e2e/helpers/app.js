@@ -37,6 +37,11 @@ export function advanceSeconds(page, seconds) {
   return page.clock.fastForward(seconds * 1000);
 }
 
+export async function pauseClock(page) {
+  // The clock runs on during the call, and cannot pause in the past.
+  await page.clock.pauseAt(await page.evaluate(() => Date.now() + 1000));
+}
+
 export async function enterPin(page, pin = DEMO_PIN) {
   for (const digit of pin) {
     await pressButton(page, digit);

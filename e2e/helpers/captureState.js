@@ -1,5 +1,5 @@
 import { test } from "@playwright/test";
-import { openApp } from "./app";
+import { openApp, pauseClock } from "./app";
 
 const WINDOW_SIZES = [
   { width: 360, height: 640 },
@@ -25,7 +25,7 @@ export function captureState(name, { reach, colorSchemes = ["light", "dark"], ..
     await openApp(page, options);
     await reach?.(page);
     // A paused clock keeps a timed state, such as Reward, on screen for every capture.
-    await page.clock.pauseAt(await page.evaluate(() => Date.now() + 1000));
+    await pauseClock(page);
 
     for (const colorScheme of colorSchemes) {
       await page.emulateMedia({ colorScheme });

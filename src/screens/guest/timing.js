@@ -1,5 +1,2 @@
 export const REWARD_DURATION_MS = 10_000;
 export const PIN_PROMPT_TIMEOUT_MS = 5 * 60_000;
-
-/** A second tap within this time is treated as accidental. */
-export const DOUBLE_TAP_MS = 400;

@@ -41,6 +41,7 @@ export default function PinPad({
       <PressableView
         key={digit}
         label={digit}
+        isRepeatable
         isDisabled={isDisabled}
         onPress={() => setPin((current) => (current + digit).slice(0, MAX_PIN_LENGTH))}
         style={[keyStyle, styles.digitKey]}
@@ -79,6 +80,7 @@ export default function PinPad({
         <View style={styles.keyRow}>
           <PressableView
             label="Delete digit"
+            isRepeatable
             isDisabled={isDisabled}
             onPress={() => setPin((current) => current.slice(0, -1))}
             style={keyStyle}

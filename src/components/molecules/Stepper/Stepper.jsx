@@ -9,6 +9,7 @@ export default function Stepper({ label, value, valueText = value, min, max, ste
     <View style={styles.row}>
       <IconButton
         variant="tonal"
+        isRepeatable
         icon="remove"
         label={`Decrease ${label}`}
         aria-valuetext={String(valueText)}
@@ -20,6 +21,7 @@ export default function Stepper({ label, value, valueText = value, min, max, ste
       </AppText>
       <IconButton
         variant="tonal"
+        isRepeatable
         icon="add"
         label={`Increase ${label}`}
         aria-valuetext={String(valueText)}

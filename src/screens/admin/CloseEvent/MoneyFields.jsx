@@ -35,10 +35,7 @@ export default function MoneyFields({ form }) {
       </AppText>
       <View style={styles.moneyGrid}>
         {MONEY_FIELDS.map(({ field, ...fieldProps }) => (
-          <View
-            key={field}
-            style={hasLargeText ? styles.fullRow : styles.halfRow}
-          >
+          <View key={field} style={hasLargeText ? styles.fullRow : styles.halfRow}>
             <TextField
               {...fieldProps}
               prefix={currencySymbol}

@@ -1,11 +1,11 @@
 import { useRef, useState } from "react";
+import { DOUBLE_TAP_MS } from "../../../components/atoms/DoubleTapGuard/DoubleTapGuard";
 import { getDraftValues } from "../../../domain/draft";
 import { parseEmail } from "../../../domain/email";
 import { suggestEmailCorrection } from "../../../domain/emailSuggestions";
 import { playErrorHaptic } from "../../../services/haptics";
 import { useActions, useStoreState } from "../../shared/AppProvider";
 import { useExclusiveTask } from "../../shared/useExclusiveTask";
-import { DOUBLE_TAP_MS } from "../timing";
 
 const SAVE_FAILED_MESSAGE = "We couldn't save that. Try again, or tell the vendor.";
 

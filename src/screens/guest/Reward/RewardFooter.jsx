@@ -1,9 +1,8 @@
-import { useEffect, useState } from "react";
 import { View } from "react-native";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
 import Button from "../../../components/atoms/Button/Button";
 import { useLoopProgress } from "../../../components/hooks/useLoopProgress";
-import { DOUBLE_TAP_MS, REWARD_DURATION_MS } from "../timing";
+import { REWARD_DURATION_MS } from "../timing";
 import { useStyles } from "./styles";
 
 export default function RewardFooter({ isRevealed, onDone }) {
@@ -11,17 +10,10 @@ export default function RewardFooter({ isRevealed, onDone }) {
   const progress = useLoopProgress(REWARD_DURATION_MS);
   const barStyle = useAnimatedStyle(() => ({ transform: [{ scaleX: 1 - progress.get() }] }));
 
-  // Done lies where the submit button was, and a double tap there must not dismiss the ticket.
-  const [isPastDoubleTap, setIsPastDoubleTap] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setIsPastDoubleTap(true), DOUBLE_TAP_MS);
-    return () => clearTimeout(timer);
-  }, []);
-
   return (
     <View style={styles.footer}>
       <View style={styles.doneSlot}>
-        {isRevealed && isPastDoubleTap && <Button variant="glass" label="Done" onPress={onDone} />}
+        {isRevealed && <Button variant="glass" label="Done" onPress={onDone} />}
       </View>
       <View style={styles.timerTrack}>
         <Animated.View style={[styles.timerBar, barStyle]} />
