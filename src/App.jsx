@@ -10,6 +10,7 @@ import DoubleTapGuard from "./components/atoms/DoubleTapGuard/DoubleTapGuard";
 import AppNavigator from "./navigation/AppNavigator";
 import LoadFailure from "./screens/failure/LoadFailure";
 import RenderErrorBoundary from "./screens/failure/RenderErrorBoundary";
+import KioskSession from "./screens/guest/KioskSession";
 import { AppProvider, useActions, useStoreState } from "./screens/shared/AppProvider";
 import { useForegroundChange } from "./screens/shared/useForegroundChange";
 import { createAppStore } from "./store/createAppStore";
@@ -22,6 +23,7 @@ SplashScreen.preventAutoHideAsync();
 function Startup() {
   const actions = useActions();
   const loadStatus = useStoreState((state) => state.loadStatus);
+  const isKioskLocked = useStoreState((state) => state.kiosk.isLocked);
   const [areFontsLoaded, fontError] = useFonts(fontSources);
   const isLoading = loadStatus === "loading" || (!areFontsLoaded && !fontError);
 
@@ -35,9 +37,14 @@ function Startup() {
     }
   }, [isLoading]);
 
-  useForegroundChange((isForeground) =>
-    isForeground ? actions.refreshUpgrade() : actions.backUpLeads(),
-  );
+  useForegroundChange((isForeground) => {
+    if (isForeground) {
+      actions.clearExpiredDraft();
+      actions.refreshUpgrade();
+    } else {
+      actions.backUpLeads();
+    }
+  });
 
   if (isLoading) {
     return null;
@@ -46,9 +53,13 @@ function Startup() {
     return <LoadFailure />;
   }
   return (
-    <RenderErrorBoundary>
-      <AppNavigator />
-    </RenderErrorBoundary>
+    <>
+      <RenderErrorBoundary>
+        <AppNavigator />
+      </RenderErrorBoundary>
+      {/* After the navigator: the back button listener that is added last runs first. */}
+      {isKioskLocked && <KioskSession />}
+    </>
   );
 }
 

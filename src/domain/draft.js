@@ -3,6 +3,9 @@ import { MAX_NAME_LENGTH } from "./lead.js";
 
 const EMPTY_DRAFT_VALUES = { email: "", name: "", consent: "none" };
 
+// Long enough for a device to restart while the guest waits.
+const DRAFT_LIFETIME_MS = 10 * 60_000;
+
 // One character over each limit: a large paste stays cheap to store, and still fails validation
 // instead of being saved truncated. A character of a name can take two code units.
 const MAX_VALUE_LENGTHS = { email: MAX_EMAIL_LENGTH + 1, name: 2 * (MAX_NAME_LENGTH + 1) };
@@ -15,6 +18,12 @@ const CONTROL_CHARACTERS = /[\u0000-\u001f]/g;
 export function getDraftValues(draft) {
   const entries = draft.map(({ field, value }) => [field, value]);
   return { ...EMPTY_DRAFT_VALUES, ...Object.fromEntries(entries) };
+}
+
+/** True if the guest who typed `draft` has surely left, so that it must not show to the next. */
+export function isDraftExpired(draft, nowMs) {
+  const isEntryExpired = ({ updatedAt }) => nowMs - Date.parse(updatedAt) > DRAFT_LIFETIME_MS;
+  return draft.length > 0 && draft.every(isEntryExpired);
 }
 
 export function upsertDraftEntry(draft, { field, value, updatedAt }) {

@@ -7,7 +7,6 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { setBackgroundColorAsync } from "expo-system-ui";
 import { useEffect } from "react";
 import PinSetup from "../screens/admin/PinSetup";
-import KioskSession from "../screens/guest/KioskSession";
 import { useStoreState } from "../screens/shared/AppProvider";
 import GuestTheme from "../screens/shared/GuestTheme";
 import { useColors } from "../theme/ThemeProvider";
@@ -60,17 +59,13 @@ export default function AppNavigator() {
   }, [background]);
 
   return (
-    <>
-      <NavigationContainer
-        ref={navigationRef}
-        theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }}
-      >
-        <Stack.Navigator screenOptions={{ headerShown: false }}>
-          {renderRouteGroup({ hasPin, isKioskLocked })}
-        </Stack.Navigator>
-      </NavigationContainer>
-      {/* After the container: the back button listener that is added last runs first. */}
-      {isKioskLocked && <KioskSession />}
-    </>
+    <NavigationContainer
+      ref={navigationRef}
+      theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        {renderRouteGroup({ hasPin, isKioskLocked })}
+      </Stack.Navigator>
+    </NavigationContainer>
   );
 }

@@ -5,7 +5,7 @@ const ADMIN_IDLE_TIMEOUT_MS = 3 * 60_000;
 
 /** Returns to the kiosk when a vendor who came from it leaves an admin screen unattended. */
 export function useKioskResume(navigationRef) {
-  const { startKiosk } = useActions();
+  const { resumeKiosk } = useActions();
   const isEnabled = useStoreState((state) => state.hasExitedKiosk && !state.kiosk.isLocked);
 
   useIdleTimeout({
@@ -15,7 +15,7 @@ export function useKioskResume(navigationRef) {
     countsBackgroundTime: true,
     onIdle() {
       if (navigationRef.getCurrentRoute().name !== "CloseEvent") {
-        startKiosk();
+        resumeKiosk();
       }
     },
   });

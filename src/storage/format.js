@@ -21,6 +21,9 @@ export const DEFAULT_COLLECTIONS = {
   brightness: { levelBeforeDim: null },
 };
 
+/** The app discards these within minutes anyway, so an unparsable one must not block the leads. */
+export const TRANSIENT_COLLECTIONS = ["draft", "brightness"];
+
 // iOS keeps a value of up to 1,024 characters in its manifest and a longer one in its own file.
 // When a value shrinks below that size, iOS deletes the file before it writes the manifest, and a
 // crash in between loses the value. Padding keeps every value in its own file.

@@ -11,6 +11,7 @@ import {
   parseCollection,
   parseLeadPage,
   parseLeadPageKeys,
+  TRANSIENT_COLLECTIONS,
 } from "./format.js";
 
 // Limits the JSON text that is in memory at once to about 1 MB.
@@ -37,8 +38,10 @@ async function readCollections(asyncStorage, storedKeys) {
   const textsByKey = new Map(await asyncStorage.multiGet(storedNames.map(getCollectionKey)));
   const collections = { ...DEFAULT_COLLECTIONS };
   for (const name of storedNames) {
-    collections[name] = parseCollection(name, textsByKey.get(getCollectionKey(name)));
-    if (collections[name] === null) {
+    const value = parseCollection(name, textsByKey.get(getCollectionKey(name)));
+    if (value !== null) {
+      collections[name] = value;
+    } else if (!TRANSIENT_COLLECTIONS.includes(name)) {
       throw new Error(`Collection "${name}" is unreadable`);
     }
   }

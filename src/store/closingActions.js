@@ -31,7 +31,10 @@ export function createClosingActions(context) {
       buyerCount,
       consentCount,
     });
-    await commit({ events }, { leadPages: [], unreadablePageIndexes: [], hasExitedKiosk: false });
+    await commit(
+      { events },
+      { leadPages: [], unreadablePageIndexes: [], hasExitedKiosk: false, suspendedForms: {} },
+    );
   });
 
   /** The second step of a reset: deletes the leads, wins, draft and backups of closed events. */

@@ -5,6 +5,7 @@ import { createBackupActions } from "./backupActions.js";
 import { createBrandingActions } from "./brandingActions.js";
 import { createBrightnessActions } from "./brightnessActions.js";
 import { createClosingActions } from "./closingActions.js";
+import { createDraftActions } from "./draftActions.js";
 import { createDrawingActions } from "./drawingActions.js";
 import { createEventActions } from "./eventActions.js";
 import { createExportActions } from "./exportActions.js";
@@ -31,6 +32,8 @@ const INITIAL_STATE = {
   hasKeepAwakeFailed: false,
   hasExitedKiosk: false,
   isNextGuestBuyer: false,
+  isSignUpIncomplete: false,
+  suspendedForms: {},
 };
 
 const ACTION_CREATORS = [
@@ -38,6 +41,7 @@ const ACTION_CREATORS = [
   createBrandingActions,
   createBrightnessActions,
   createClosingActions,
+  createDraftActions,
   createDrawingActions,
   createEventActions,
   createExportActions,

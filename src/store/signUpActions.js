@@ -1,6 +1,5 @@
 import { buildConsentFields, getLeadConsent } from "../domain/consent.js";
 import { getCurrentTimestamp } from "../domain/dates.js";
-import { upsertDraftEntry } from "../domain/draft.js";
 import { countSignUp } from "../domain/event.js";
 import { MAX_LEAD_COUNT, parseContactForm } from "../domain/lead.js";
 import { findLeadByEmail } from "../domain/leadPages.js";
@@ -14,8 +13,7 @@ const SIGN_UPS_PER_BACKUP = 25;
 export const BACKUP_DELAY_MS = 1000;
 
 export function createSignUpActions(context) {
-  const { actions, services, getState, setState, createQueuedAction, commit, commitInMemoryFirst } =
-    context;
+  const { actions, services, getState, setState, createQueuedAction, commit } = context;
 
   function buildCurrentConsentFields(consent) {
     const { businessName } = getState().branding;
@@ -72,16 +70,6 @@ export function createSignUpActions(context) {
   }
 
   return {
-    /** `field` is "email", "name" or "consent". */
-    updateDraft(field, value) {
-      const entry = { field, value, updatedAt: getCurrentTimestamp() };
-      return commitInMemoryFirst("draft", upsertDraftEntry(getState().draft, entry));
-    },
-
-    clearDraft() {
-      return commitInMemoryFirst("draft", []);
-    },
-
     /**
      * `consent` is "updates", "raffleOnly" or "none"; `reward` is "spin" or "drawing". The result
      * for a new lead holds the `slots` that its prize was picked from, which still include a prize
@@ -99,10 +87,12 @@ export function createSignUpActions(context) {
       if (!existingLead && selectLeadCounts(getState()).leadCount >= MAX_LEAD_COUNT) {
         return { error: "This event's list is full. Please tell the vendor." };
       }
+      // It stays set if a write below rejects.
+      setState({ isSignUpIncomplete: true });
       const result = existingLead
         ? await updateExistingLead(existingLead, consent)
         : await addLead({ ...values, consent, reward });
-      setState({ isNextGuestBuyer: false });
+      setState({ isNextGuestBuyer: false, isSignUpIncomplete: false });
       return result;
     }),
   };

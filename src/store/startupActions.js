@@ -17,6 +17,7 @@ export function createStartupActions({ actions, storage, setState }) {
     // The stored lock can outlast its event if the write that released it failed.
     const isLocked = data.kiosk.isLocked && findCurrentEvent(data.events)?.status === "open";
     setState({ ...data, kiosk: { isLocked }, loadStatus: "ready" });
+    actions.clearExpiredDraft();
 
     // Not awaited: the app store may never answer.
     actions.refreshUpgrade();

@@ -118,7 +118,7 @@ describe("on a full disk", () => {
 
   test("the kiosk lock is stored by the first write after space is freed", async () => {
     const store = await launchWithFullDisk();
-    await store.actions.startKiosk();
+    await store.actions.resumeKiosk();
 
     store.services.asyncStorage.setDiskFull(false);
     await store.actions.updateDraft("email", "a");

@@ -4,6 +4,7 @@ import {
   FORMAT_VERSION_KEY,
   getCollectionKey,
   getLeadPageKey,
+  TRANSIENT_COLLECTIONS,
 } from "../../src/storage/format";
 import { ANDROID_READ_LIMIT_BYTES } from "../helpers/createFaultyStorage";
 import {
@@ -26,7 +27,19 @@ test("empty storage loads as a fresh install", async () => {
   expect(store.getState()).toMatchObject({ ...DEFAULT_COLLECTIONS, loadStatus: "ready" });
 });
 
-test.each(Object.keys(DEFAULT_COLLECTIONS))(
+test.each(TRANSIENT_COLLECTIONS)(
+  "a truncated %s collection leaves the leads usable",
+  async (name) => {
+    const services = createEventServices({ leads: buildLeads(3) });
+    services.asyncStorage.disk.set(getCollectionKey(name), '[{"id":');
+
+    const store = await launchStore(services);
+
+    expect(listTickets(store.getState())).toEqual([1, 2, 3]);
+  },
+);
+
+test.each(Object.keys(DEFAULT_COLLECTIONS).filter((name) => !TRANSIENT_COLLECTIONS.includes(name)))(
   "a truncated %s collection fails the load",
   async (name) => {
     const services = createEventServices();

@@ -5,7 +5,7 @@ import { playErrorHaptic } from "../../services/haptics";
 import { useActions } from "./AppProvider";
 
 /** Asks for a new PIN twice, stores it, and calls `onSaved`. */
-export default function NewPinPad({ illustration, title, footer, onSaved }) {
+export default function NewPinPad({ illustration, title, footer, onSaved, onSaveFailed }) {
   const { setPin } = useActions();
   const [firstEntry, setFirstEntry] = useState(null);
   const [error, setError] = useState(null);
@@ -32,6 +32,7 @@ export default function NewPinPad({ illustration, title, footer, onSaved }) {
       onSaved?.();
     } else {
       restartWithError(result.error);
+      onSaveFailed?.();
     }
   }
 

@@ -34,6 +34,9 @@ export function useIdleTimeout({
     const appStateSubscription = AppState.addEventListener("change", (appState) => {
       if (appState === "active") {
         startTimer(countsBackgroundTime ? Math.max(deadlineMs - Date.now(), 0) : timeoutMs);
+      } else if (!countsBackgroundTime) {
+        // iOS runs timers while inactive, where the dim layout would darken the whole system.
+        clearTimeout(timer);
       }
     });
 

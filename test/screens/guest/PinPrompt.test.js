@@ -127,6 +127,27 @@ describe("Forgot PIN", () => {
     expect(screen.getByLabelText("Leads: 3")).toBeOnTheScreen();
   });
 
+  test("closes after 30 idle seconds", async () => {
+    await openPrompt();
+    await pressButton("Forgot PIN?");
+
+    await advanceSeconds(30);
+
+    expect(screen.getByLabelText("Email")).toBeOnTheScreen();
+  });
+
+  test("lets the vendor out when a full disk refuses the new PIN", async () => {
+    const device = await openPrompt();
+    device.asyncStorage.setDiskFull(true);
+    await pressButton("Forgot PIN?");
+    await enterPin("9876");
+    await enterPin("9876");
+
+    await pressButton("Exit without a new PIN");
+
+    expect(screen.getByText("Start Kiosk")).toBeOnTheScreen();
+  });
+
   test("stores the new PIN", async () => {
     await resetPin();
     await pressButton("Start Kiosk");

@@ -8,7 +8,7 @@ import {
   signUpGuest,
   touchScreen,
 } from "../../helpers/interactions";
-import { readDeviceData, renderKiosk, setAppState } from "../../helpers/renderApp";
+import { readDeviceData, relaunchApp, renderKiosk, setAppState } from "../../helpers/renderApp";
 
 test.each([
   ["a touch", touchScreen],
@@ -61,9 +61,12 @@ test.each([
 test("the touch that leaves Attract focuses the email field", async () => {
   await renderKiosk();
   await advanceSeconds(60);
+  const coveredInput = screen.getByLabelText("Email", { includeHiddenElements: true });
 
   await pressButton("Tap to win");
 
+  // `autoFocus` acts only on mount.
+  expect(screen.getByLabelText("Email") === coveredInput).toBe(false);
   expect(screen.getByLabelText("Email")).toHaveProp("autoFocus", true);
 });
 
@@ -92,4 +95,26 @@ test("a PIN prompt untouched for 5 minutes returns the kiosk to its loop", async
   await advanceSeconds(60);
 
   expect(screen.getByText("Tap to win")).toBeOnTheScreen();
+});
+
+test("idle time does not count outside the foreground", async () => {
+  await renderKiosk();
+  await setAppState("inactive");
+
+  await advanceSeconds(180);
+
+  expect(screen.queryByText("Tap to win")).not.toBeOnTheScreen();
+});
+
+test.each([
+  ["a relaunch", relaunchApp],
+  ["a return to the foreground", () => setAppState("active")],
+])("an hour-old draft does not show after %s", async (description, reopenApp) => {
+  const device = await renderKiosk();
+  await enterText("Email", "earlier@example.com");
+  jest.setSystemTime(Date.now() + 3_600_000);
+
+  await reopenApp(device);
+
+  expect(screen.getByLabelText("Email")).toHaveDisplayValue("");
 });

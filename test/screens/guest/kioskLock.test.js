@@ -3,6 +3,7 @@ import { Platform } from "react-native";
 import { buildLead } from "../../../dev/records";
 import {
   advanceSeconds,
+  enterText,
   exitKiosk,
   pressButton,
   submitEmail,
@@ -23,6 +24,25 @@ test("a relaunch stays in the kiosk", async () => {
   await relaunchApp(device);
 
   expect(screen.getByLabelText("Email")).toBeOnTheScreen();
+});
+
+test("the kiosk does not start when its lock cannot be stored", async () => {
+  const device = await renderEvent();
+  device.asyncStorage.setDiskFull(true);
+
+  await pressButton("Start Kiosk");
+
+  expect(screen.getByText("Something couldn't be saved")).toBeOnTheScreen();
+});
+
+test("an abandoned draft is gone when the kiosk starts again", async () => {
+  await renderKiosk();
+  await enterText("Email", "earlier@example.com");
+
+  await exitKiosk();
+  await pressButton("Start Kiosk");
+
+  expect(screen.getByLabelText("Email")).toHaveDisplayValue("");
 });
 
 if (Platform.OS === "android") {
@@ -56,6 +76,18 @@ describe("an unattended admin screen", () => {
 
     expect(screen.getByRole("button", { name: "Spin the wheel" })).toBeOnTheScreen();
     expect(screen.queryByText(/private@/, { includeHiddenElements: true })).not.toBeOnTheScreen();
+  });
+
+  test("gets its unsaved text back after the kiosk has resumed", async () => {
+    await renderAfterKiosk();
+    await pressButton("Edit event");
+    await enterText("Event name", "Half a na");
+    await advanceSeconds(180);
+
+    await exitKiosk();
+    await pressButton("Edit event");
+
+    expect(screen.getByLabelText("Event name")).toHaveDisplayValue("Half a na");
   });
 
   test("counts the time that the device slept", async () => {

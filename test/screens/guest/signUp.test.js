@@ -164,10 +164,25 @@ describe("a full disk", () => {
     return device;
   }
 
-  test("shows a message instead of a ticket, and keeps the text", async () => {
+  test("shows a message instead of a ticket", async () => {
     await failSignUp();
 
     expect(screen.getByRole("alert")).toHaveTextContent(/couldn't save/);
+  });
+
+  test("keeps the typed text", async () => {
+    await failSignUp();
+
+    expect(screen.getByLabelText("Email")).toHaveDisplayValue("guest@example.com");
+  });
+
+  test("keeps the typed text while the vendor leaves to free space", async () => {
+    const device = await failSignUp();
+    await exitKiosk();
+    device.asyncStorage.setDiskFull(false);
+
+    await pressButton("Start Kiosk");
+
     expect(screen.getByLabelText("Email")).toHaveDisplayValue("guest@example.com");
   });
 

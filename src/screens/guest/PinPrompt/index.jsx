@@ -9,7 +9,7 @@ import NewPinPad from "../../shared/NewPinPad";
 import { useExclusiveTask } from "../../shared/useExclusiveTask";
 import { useIdleTimeout } from "../../shared/useIdleTimeout";
 import { useOwnerAuthentication } from "../../shared/useOwnerAuthentication";
-import { PIN_PROMPT_TIMEOUT_MS } from "../timing";
+import { PIN_PROMPT_TIMEOUT_MS, PIN_RESET_TIMEOUT_MS } from "../timing";
 import DestinationPicker from "./DestinationPicker";
 
 export default function PinPrompt({ onClose }) {
@@ -19,7 +19,11 @@ export default function PinPrompt({ onClose }) {
   const [destination, setDestination] = useState("home");
   const [isResettingPin, setIsResettingPin] = useState(false);
   const [resetError, setResetError] = useState(null);
-  useIdleTimeout({ timeoutMs: PIN_PROMPT_TIMEOUT_MS, onIdle: onClose });
+  const [hasSaveFailed, setHasSaveFailed] = useState(false);
+  useIdleTimeout({
+    timeoutMs: isResettingPin ? PIN_RESET_TIMEOUT_MS : PIN_PROMPT_TIMEOUT_MS,
+    onIdle: onClose,
+  });
 
   function handleVerified() {
     if (destination === "home") {
@@ -38,13 +42,23 @@ export default function PinPrompt({ onClose }) {
     }
   }
 
+  const backButton = <Button variant="outline" label="Back to sign-up" onPress={onClose} />;
+
   return (
     <Overlay label="Vendor PIN" onDismiss={onClose}>
       {isResettingPin ? (
         <NewPinPad
           title="Set a new PIN"
-          // A full disk refuses the new PIN, and must not keep the vendor in the kiosk.
-          footer={<Button variant="outline" label="Exit without a new PIN" onPress={exitKiosk} />}
+          footer={
+            <>
+              {backButton}
+              {/* A full disk must not keep the vendor in the kiosk. */}
+              {hasSaveFailed && (
+                <Button variant="text" label="Exit without a new PIN" onPress={exitKiosk} />
+              )}
+            </>
+          }
+          onSaveFailed={() => setHasSaveFailed(true)}
           onSaved={handleVerified}
         />
       ) : (
@@ -57,7 +71,7 @@ export default function PinPrompt({ onClose }) {
           }
           footer={
             <>
-              <Button variant="outline" label="Back to sign-up" onPress={onClose} />
+              {backButton}
               {resetError ? (
                 <FieldError message={resetError} />
               ) : (
