@@ -38,6 +38,7 @@ function validateEmail(email) {
 /** Returns `{ email }`, trimmed and lowercased, or `{ error }` with a message for the user. */
 export function parseEmail(text) {
   const email = text
+    .normalize("NFKC")
     .replace(ZERO_WIDTH_CHARACTERS, "")
     // The iOS keyboard substitutes a typographic apostrophe for the ASCII one.
     .replace(/[‘’]/g, "'")

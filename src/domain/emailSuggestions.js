@@ -2,12 +2,13 @@ import measureEditDistance from "damerau-levenshtein";
 
 /**
  * Mail providers by the first label of their domain. A regional provider also issues addresses
- * under country suffixes, such as hotmail.co.uk.
+ * under country suffixes, such as hotmail.co.uk. An exclusive one issues them under no
+ * other suffix.
  */
 const PROVIDERS = [
-  { name: "gmail", suffix: "com" },
+  { name: "gmail", suffix: "com", isExclusive: true },
   { name: "googlemail", suffix: "com" },
-  { name: "icloud", suffix: "com" },
+  { name: "icloud", suffix: "com", isExclusive: true },
   { name: "yahoo", suffix: "com", isRegional: true },
   { name: "hotmail", suffix: "com", isRegional: true },
   { name: "outlook", suffix: "com", isRegional: true },
@@ -49,6 +50,11 @@ function isProviderName(name, provider) {
   );
 }
 
+function isProviderSuffix(suffix, provider) {
+  const isTypedTwice = suffix.replace(".", "") === provider.suffix.repeat(2);
+  return suffix === provider.suffix || isTypedTwice || isOneEditApart(suffix, provider.suffix);
+}
+
 /** Returns the provider domain that `domain` stands for, or null if it stands for none. */
 function findProviderDomain(domain) {
   const [name, ...suffixLabels] = domain.split(".");
@@ -57,7 +63,9 @@ function findProviderDomain(domain) {
   if (!provider) {
     return null;
   }
-  if (suffix === provider.suffix || isOneEditApart(suffix, provider.suffix)) {
+  const isPublicSuffix = COUNTRY_SUFFIX.test(suffix) || COMMON_TOP_LEVEL_DOMAINS.includes(suffix);
+  const isWrongSuffix = provider.isExclusive && name === provider.name && isPublicSuffix;
+  if (isWrongSuffix || isProviderSuffix(suffix, provider)) {
     return `${provider.name}.${provider.suffix}`;
   }
   return provider.isRegional && COUNTRY_SUFFIX.test(suffix) ? `${provider.name}.${suffix}` : null;

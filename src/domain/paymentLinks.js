@@ -23,6 +23,7 @@ const PROVIDERS = [
 // It fits some name patterns, but the account of that name may belong to someone else.
 const PHONE_NUMBER = /^(\d-?){10,15}$/;
 
+const PROVIDER_HOST = /^(www\.)?(cash\.app|venmo\.com|paypal\.me)\/./i;
 const HTTPS_LINK = /^https:\/\/[a-z\d-]+(\.[a-z\d-]+)+(:\d+)?([/?#]\S*)?$/i;
 
 function buildProviderUrl(provider, userName) {
@@ -37,7 +38,8 @@ function parseProfileLink(text) {
 }
 
 function parseHttpsLink(text) {
-  return HTTPS_LINK.test(text) ? text.replace(/^https/i, "https") : null;
+  const link = PROVIDER_HOST.test(text) ? `https://${text}` : text;
+  return HTTPS_LINK.test(link) ? link.replace(/^https/i, "https") : null;
 }
 
 function parseUserName(text, label) {

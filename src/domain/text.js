@@ -3,11 +3,12 @@ export function normalizeWhitespace(text) {
   return text.trim().replace(/\s+/g, " ");
 }
 
-/** Lowercases `text` and removes its diacritics, so that "Zoë" equals "zoe". */
+/** Lowercases `text` and drops typography, so that "Zoë O’Neil" equals "zoe o'neil". */
 export function foldText(text) {
   return text
     .normalize("NFD")
     .replace(/[\u0300-\u036f]/g, "")
+    .replace(/[‘’]/g, "'")
     .toLowerCase();
 }
 

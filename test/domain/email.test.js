@@ -3,6 +3,7 @@ import { parseEmail } from "../../src/domain/email";
 test.each([
   ["  Guest@Example.COM ", "guest@example.com"],
   ["o'neil+fair@mail.example.co.uk", "o'neil+fair@mail.example.co.uk"],
+  ["guest＠ｅｘａｍｐｌｅ.com", "guest@example.com"],
   ["o’neil@example.com", "o'neil@example.com"],
   ["\u200bguest@example.com\u00a0", "guest@example.com"],
   ["Zoë@München.example", "zoë@münchen.example"],
@@ -24,13 +25,16 @@ test.each([
   ["a@example,com", /comma/],
   ["a(b)@example.com", /symbol before/],
   ["a@-example.com", /symbol after/],
-])("names the fault in %j", (text, message) => {
+])("returns the validation error for %j", (text, message) => {
   expect(parseEmail(text)).toEqual({ error: expect.stringMatching(message) });
 });
 
-test("accepts 254 characters and refuses 255", () => {
-  const longestEmail = "@example.com".padStart(254, "a");
+test("accepts 254 characters", () => {
+  const email = "@example.com".padStart(254, "a");
 
-  expect(parseEmail(longestEmail).email).toBe(longestEmail);
-  expect(parseEmail(`a${longestEmail}`).error).toMatch(/254 characters/);
+  expect(parseEmail(email)).toEqual({ email });
+});
+
+test("refuses 255 characters", () => {
+  expect(parseEmail("@example.com".padStart(255, "a")).error).toMatch(/254 characters/);
 });

@@ -43,7 +43,7 @@ test.each([
   ["12 50", /separators/],
   ["1,25.50", /separators/],
   ["10000000", /up to 9,999,999.99/],
-])("names the fault in %j", (text, message) => {
+])("returns the validation error for %j", (text, message) => {
   expect(parseMoney(text, { groupingSeparator: "," })).toEqual({
     error: expect.stringMatching(message),
   });

@@ -7,6 +7,7 @@ test.each([
   ["Cash App", "cash.app/$Juniper", "https://cash.app/$Juniper"],
   ["Venmo", "@juniper-candle", "https://venmo.com/u/juniper-candle"],
   ["Venmo", "https://account.venmo.com/u/juniper_1/", "https://venmo.com/u/juniper_1"],
+  ["Venmo", "venmo.com/code?user_id=1", "https://venmo.com/code?user_id=1"],
   ["PayPal", "Juniper", "https://paypal.me/Juniper"],
   ["PayPal", "www.PayPal.me/Juniper", "https://paypal.me/Juniper"],
   ["PayPal", "https://paypal.me/Juniper/25", "https://paypal.me/Juniper/25"],

@@ -26,12 +26,13 @@ export default function CachedExportRow({ event, shareExport }) {
   if (file === null) {
     return null;
   }
+  const staleNote = event.exportConfirmedAt ? "" : ". Later leads and figures aren't in it.";
   return (
     <RowGroup>
       <ListRow
         icon="share-outline"
         title="Share the CSV again"
-        subtitle={`Exported ${formatDateTime(file.modifiedAtMs)}`}
+        subtitle={`Exported ${formatDateTime(file.modifiedAtMs)}${staleNote}`}
         onPress={() => shareExport(refreshFile)}
       />
     </RowGroup>
