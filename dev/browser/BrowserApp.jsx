@@ -4,8 +4,12 @@ import { deviceServices } from "../../src/services";
 import { loadDemo } from "../demoData";
 import { createBrowserServices } from "./createBrowserServices";
 
-// react-native-web ignores `thumbColor` while a switch is on.
-const SWITCH_THUMB_CSS = 'div:has(+ input[role="switch"]) { background: white !important }';
+// Removes two differences from a phone: react-native-web ignores `thumbColor` while a switch is
+// on, and a browser draws its own focus outline inside a field's frame.
+const PHONE_APPEARANCE_CSS = `
+  div:has(+ input[role="switch"]) { background: white !important }
+  input, textarea { outline: none }
+`;
 
 async function prepareServices() {
   const url = new URL(window.location.href);
@@ -25,7 +29,7 @@ export default function BrowserApp() {
   }, []);
   return (
     <>
-      <style>{SWITCH_THUMB_CSS}</style>
+      <style>{PHONE_APPEARANCE_CSS}</style>
       {services && <App services={services} />}
     </>
   );

@@ -38,6 +38,8 @@ export default function Input({
         aria-label={label}
         placeholderTextColor={colors.onSurfaceVariant}
         cursorColor={colors.primary}
+        // In landscape, Android's full-screen editor would hide the messages around the field.
+        disableFullscreenUI
         {...inputProps}
         onChangeText={handleChangeText}
         onFocus={() => setIsFocused(true)}

@@ -24,9 +24,6 @@ export const useStyles = createStyles((colors) => ({
     fontFamily: fonts.medium,
     fontSize: 16,
     color: colors.onSurface,
-    // The frame shows the focus.
-    outlineStyle: "solid",
-    outlineWidth: 0,
   },
   multiline: { minHeight: 104, paddingVertical: spacing.md, textAlignVertical: "top" },
 }));

@@ -3,7 +3,6 @@ import { radii, shadows, sizes, spacing } from "../../../theme/tokens";
 
 export const useStyles = createStyles((colors) => ({
   scrim: { backgroundColor: colors.scrim },
-  fill: { flex: 1 },
   scrollContent: { flexGrow: 1, alignItems: "center", justifyContent: "center" },
   card: {
     width: "100%",

@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState } from "react";
-import { Keyboard } from "react-native";
+import { KeyboardController } from "react-native-keyboard-controller";
 import Button from "../../../components/atoms/Button/Button";
 import Card from "../../../components/atoms/Card/Card";
 import Columns from "../../../components/molecules/Columns/Columns";
@@ -36,8 +36,9 @@ export default function SurveyStep({ onSaved }) {
     }
   }, [submittedErrors]);
 
-  function handleSave() {
-    Keyboard.dismiss();
+  async function handleSave() {
+    // The scroll view moves while the keyboard hides, which would undo a scroll to an error.
+    await KeyboardController.dismiss();
     form.submit({
       onSuccess: onSaved,
       onFailure: ({ fieldErrors }) => setSubmittedErrors(fieldErrors),

@@ -42,7 +42,6 @@ export default function SearchControls({ search, onChange }) {
           autoCapitalize="none"
           autoComplete="off"
           autoCorrect={false}
-          disableFullscreenUI
           returnKeyType="search"
         />
       </View>

@@ -1,5 +1,5 @@
 import { useRef, useState } from "react";
-import { Keyboard } from "react-native";
+import { KeyboardController } from "react-native-keyboard-controller";
 import Button from "../../../components/atoms/Button/Button";
 import AdminScreen from "../../../components/molecules/AdminScreen/AdminScreen";
 import Banner from "../../../components/molecules/Banner/Banner";
@@ -17,8 +17,8 @@ export default function SlotEditor({ navigation, route }) {
   const [isDeleteDialogOpen, setIsDeleteDialogOpen] = useState(false);
   const scrollRef = useRef(null);
 
-  function scrollToError({ fieldErrors }) {
-    Keyboard.dismiss();
+  async function scrollToError({ fieldErrors }) {
+    await KeyboardController.dismiss();
     if (fieldErrors?.quantity && !fieldErrors.label) {
       scrollRef.current?.scrollToEnd();
     } else {

@@ -28,6 +28,7 @@ export default function HiddenCorner({ onHold }) {
         aria-label="Vendor access"
         accessibilityActions={[{ name: "activate" }]}
         onAccessibilityAction={onHold}
+        onAccessibilityTap={onHold}
         style={[
           styles.hiddenCorner,
           { width: insets.left + TARGET_WIDTH, height: insets.top + TARGET_HEIGHT },

@@ -1,5 +1,5 @@
 import { View } from "react-native";
-import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
+import { KeyboardAwareScrollView, useKeyboardState } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Backdrop from "../../../components/atoms/Backdrop/Backdrop";
 import Headline from "../../../components/molecules/Headline/Headline";
@@ -8,10 +8,11 @@ import { spacing } from "../../../theme/tokens";
 import { useWindowLayout } from "../../../theme/useWindowLayout";
 import { useLayoutStyles } from "./styles";
 
-// The space kept between the focused field and the keyboard. A phone has room for the row of
-// domain chips, and a tablet for everything down to the submit button.
-const PHONE_KEYBOARD_OFFSET = 76;
-const TABLET_KEYBOARD_OFFSET = 300;
+// The space between the focused field and the keyboard: at least the row of domain chips, and
+// where the window allows, everything down to the submit button.
+const MIN_KEYBOARD_OFFSET = 76;
+const MAX_KEYBOARD_OFFSET = 330;
+const LABELLED_FIELD_HEIGHT = 90;
 
 export default function LandscapeLayout({
   topBar,
@@ -23,7 +24,9 @@ export default function LandscapeLayout({
 }) {
   const styles = useLayoutStyles();
   const insets = useSafeAreaInsets();
-  const { width, isTablet, guestScale } = useWindowLayout();
+  const { width, height, isTablet, guestScale } = useWindowLayout();
+  const keyboardHeight = useKeyboardState((state) => state.height);
+  const spaceBelowField = height - insets.top - LABELLED_FIELD_HEIGHT - keyboardHeight;
   const padding = isTablet ? 48 : spacing.lg;
   const formPadding = {
     paddingTop: insets.top + spacing.md,
@@ -57,7 +60,10 @@ export default function LandscapeLayout({
       <View style={styles.formColumn}>
         <KeyboardAwareScrollView
           ref={scrollRef}
-          bottomOffset={isTablet ? TABLET_KEYBOARD_OFFSET : PHONE_KEYBOARD_OFFSET}
+          bottomOffset={Math.max(
+            Math.min(spaceBelowField, MAX_KEYBOARD_OFFSET),
+            MIN_KEYBOARD_OFFSET,
+          )}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.centeredContent, formPadding]}
         >

@@ -33,7 +33,7 @@ export default function SignUpFields({ form, shouldFocusEmail, onOpenRules }) {
   const nameInputRef = useRef(null);
   const { values, notice, setValue } = form;
 
-  // New native inputs have no undo history, and `autoFocus` applies once they are on screen.
+  // Each guest gets new inputs, mounted while the screen shows so that `autoFocus` applies.
   const inputKey = `${form.guestIndex}-${isScreenFocused}`;
 
   function applyDomain(domain) {

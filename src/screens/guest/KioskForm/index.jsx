@@ -48,13 +48,19 @@ export default function KioskForm({ navigation }) {
     scrollRef.current.scrollTo({ y: 0 });
   }, [form.notice, form.guestIndex]);
 
+  function openDialog(name) {
+    // A rotation remounts the email field, which would take the focus from beneath the dialog.
+    setIsAfterAttract(false);
+    setDialogName(name);
+  }
+
   const Layout = isLandscape ? LandscapeLayout : PortraitLayout;
   const OpenDialog = DIALOGS[dialogName];
 
   return (
     <DialogHost dialog={OpenDialog && <OpenDialog onClose={() => setDialogName(null)} />}>
       <Layout
-        topBar={<TopBar onPay={() => setDialogName("payment")} />}
+        topBar={<TopBar onPay={() => openDialog("payment")} />}
         headline={isBuyer ? "Thanks for shopping!" : content.headline}
         grandPrize={content.grandPrize}
         wheelSlots={content.wheelSlots}
@@ -63,10 +69,10 @@ export default function KioskForm({ navigation }) {
         <SignUpFields
           form={form}
           shouldFocusEmail={isAfterAttract}
-          onOpenRules={() => setDialogName("rules")}
+          onOpenRules={() => openDialog("rules")}
         />
       </Layout>
-      <HiddenCorner onHold={() => setDialogName("pin")} />
+      <HiddenCorner onHold={() => openDialog("pin")} />
     </DialogHost>
   );
 }

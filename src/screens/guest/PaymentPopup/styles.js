@@ -6,7 +6,7 @@ export const useStyles = createStyles((colors) => ({
   card: { padding: 0 },
   tabletCard: { maxWidth: 600 },
   wideCard: { maxWidth: 960 },
-  content: { flexShrink: 1, gap: spacing.sm, padding: spacing.lg },
+  content: { flexShrink: 1, gap: spacing.sm },
   body: { flexShrink: 1, gap: spacing.sm },
   columns: { flexDirection: "row" },
   code: { justifyContent: "center" },
