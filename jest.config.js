@@ -9,6 +9,9 @@ const UNTRANSPILED_PACKAGES = [
   "uuid",
 ];
 
+// These layers import nothing from React Native, so one preset covers them.
+const PLATFORM_INDEPENDENT_TESTS = "<rootDir>/test/(domain|storage|store)/";
+
 function buildProject(platform) {
   return {
     displayName: platform,
@@ -23,7 +26,10 @@ function buildProject(platform) {
 }
 
 module.exports = {
-  projects: ["ios", "android"].map(buildProject),
+  projects: [
+    buildProject("ios"),
+    { ...buildProject("android"), testPathIgnorePatterns: [PLATFORM_INDEPENDENT_TESTS] },
+  ],
   maxWorkers: "100%",
   // The first render of a file transpiles React Native when the cache is cold.
   testTimeout: 120_000,

@@ -29,6 +29,11 @@ export function pressButton(page, name) {
   return getButton(page, name).click();
 }
 
+/** Presses a `ListRow`, whose name is "title, subtitle". */
+export function pressRow(page, title) {
+  return pressButton(page, new RegExp(`^${title},`));
+}
+
 export function enterText(page, name, text) {
   return page.getByRole("textbox", { name, exact: true }).fill(text);
 }

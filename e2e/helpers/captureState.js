@@ -16,14 +16,14 @@ const HIDE_EXPO_OVERLAYS_CSS =
 const LAYOUT_DELAY_MS = 200;
 
 /**
- * Declares a test that opens the app with the options of `openApp`, runs `reach(page)`, and writes
+ * Declares a test that opens the app with the options of `openApp`, runs `prepareState(page)`, and writes
  * screenshots/<name>/<width>x<height>-<color scheme>.png at every window size.
  */
-export function captureState(name, { reach, colorSchemes = ["light", "dark"], ...options }) {
+export function captureState(name, { prepareState, colorSchemes = ["light", "dark"], ...options }) {
   test(name, async ({ page }) => {
     page.on("dialog", (dialog) => dialog.accept());
     await openApp(page, options);
-    await reach?.(page);
+    await prepareState?.(page);
     // A paused clock keeps a timed state, such as Reward, on screen for every capture.
     await pauseClock(page);
 

@@ -48,20 +48,20 @@ const missingLeadsEntries = [
 ];
 
 /** As `captureState`, but it first presses each of `buttonNames`, starting on Home. */
-function captureScreen(name, buttonNames, { reach, ...options }) {
+function captureScreen(name, buttonNames, { prepareState, ...options }) {
   captureState(name, {
     ...options,
-    async reach(page) {
+    async prepareState(page) {
       for (const buttonName of buttonNames) {
         await pressButton(page, buttonName);
       }
-      await reach?.(page);
+      await prepareState?.(page);
     },
   });
 }
 
-function captureSurvey(name, reach) {
-  captureScreen(name, [/^Close Event/], { data: busy, reach });
+function captureSurvey(name, prepareState) {
+  captureScreen(name, [/^Close Event/], { data: busy, prepareState });
 }
 
 function captureClosing(name, { event, survey, leads = busy.leads, ...options } = {}) {
@@ -117,16 +117,18 @@ captureClosing("close-results-largest-loss", { survey: LARGEST_LOSS, leads: buil
 captureClosing("close-results-missing-leads", { rawEntries: missingLeadsEntries });
 
 captureClosing("close-export-failure", {
-  async reach(page) {
+  async prepareState(page) {
     await fillDisk(page);
     await pressButton(page, "Export CSV");
   },
 });
 
-captureClosing("close-export-confirmation", { reach: (page) => pressButton(page, "Export CSV") });
+captureClosing("close-export-confirmation", {
+  prepareState: (page) => pressButton(page, "Export CSV"),
+});
 
 captureClosing("close-without-export", {
-  async reach(page) {
+  async prepareState(page) {
     await pressButton(page, "Reset without export");
     await enterText(page, "Type RESET to confirm", "REST");
     await pressButton(page, "Delete leads and reset");
@@ -135,7 +137,7 @@ captureClosing("close-without-export", {
 
 captureClosing("close-without-export-backup", {
   rawEntries: missingLeadsEntries,
-  reach: (page) => pressButton(page, "Reset without export"),
+  prepareState: (page) => pressButton(page, "Reset without export"),
 });
 
 const exportedEvent = { exportConfirmedAt: NOW.toISOString() };
@@ -144,12 +146,12 @@ captureClosing("close-reset", { event: exportedEvent });
 
 captureClosing("close-reset-dialog", {
   event: exportedEvent,
-  reach: (page) => pressButton(page, "Close and Reset"),
+  prepareState: (page) => pressButton(page, "Close and Reset"),
 });
 
 captureClosing("close-results-exported", {
   event: exportedEvent,
-  reach: (page) => pressButton(page, "Back to results"),
+  prepareState: (page) => pressButton(page, "Back to results"),
 });
 
 captureScreen("past-events", [/^Past Events/], { data: past });
@@ -167,7 +169,7 @@ captureScreen("past-events-longest-text", [/^Past Events/], { data: longestPast 
 
 captureScreen("past-events-export-failure", [/^Past Events/], {
   data: past,
-  async reach(page) {
+  async prepareState(page) {
     await fillDisk(page);
     await pressButton(page, "Export all past events");
   },

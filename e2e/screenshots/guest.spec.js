@@ -78,21 +78,21 @@ const openPayment = (page) => pressButton(page, "Pay");
 captureGuestState("kiosk-form", {});
 captureGuestState("kiosk-form-unbranded", { data: unbranded });
 captureGuestState("kiosk-form-longest-text", longestText);
-captureGuestState("kiosk-form-error", { reach: (page) => submitEmail(page, "guest") });
+captureGuestState("kiosk-form-error", { prepareState: (page) => submitEmail(page, "guest") });
 captureGuestState("kiosk-form-typo", {
   data: choice,
-  reach: (page) => submitEmail(page, "guest@gmial.com"),
+  prepareState: (page) => submitEmail(page, "guest@gmial.com"),
 });
 
 captureGuestState("kiosk-form-duplicate", {
-  async reach(page) {
+  async prepareState(page) {
     await page.getByRole("checkbox", { name: "Enter raffle only" }).click();
     await submitEmail(page, spin.leads[0].email);
   },
 });
 
 captureGuestState("kiosk-form-buyer-write-failure", {
-  async reach(page) {
+  async prepareState(page) {
     await holdHiddenCorner(page);
     await page.getByRole("radio", { name: "Next guest is a buyer" }).click();
     await enterPin(page);
@@ -102,18 +102,20 @@ captureGuestState("kiosk-form-buyer-write-failure", {
   },
 });
 
-captureGuestState("attract", { reach: waitForAttract });
-captureGuestState("attract-unbranded", { data: unbranded, reach: waitForAttract });
-captureGuestState("attract-longest-text", { ...longestText, reach: waitForAttract });
-captureGuestState("attract-dim", { reach: (page) => advanceSeconds(page, 181) });
+captureGuestState("attract", { prepareState: waitForAttract });
+captureGuestState("attract-unbranded", { data: unbranded, prepareState: waitForAttract });
+captureGuestState("attract-longest-text", { ...longestText, prepareState: waitForAttract });
+captureGuestState("attract-dim", { prepareState: (page) => advanceSeconds(page, 181) });
 
-captureGuestState("reward-spinning", { reach: (page) => submitEmail(page, "new@example.com") });
-captureGuestState("reward-spin", { reach: finishSpin });
-captureGuestState("reward-spin-longest-text", { ...longestText, reach: finishSpin });
-captureGuestState("reward-drawing", { data: choice, reach: enterDrawing });
+captureGuestState("reward-spinning", {
+  prepareState: (page) => submitEmail(page, "new@example.com"),
+});
+captureGuestState("reward-spin", { prepareState: finishSpin });
+captureGuestState("reward-spin-longest-text", { ...longestText, prepareState: finishSpin });
+captureGuestState("reward-drawing", { data: choice, prepareState: enterDrawing });
 
-captureGuestState("payment-popup", { reach: openPayment });
-captureGuestState("payment-popup-longest-text", { ...longestText, reach: openPayment });
+captureGuestState("payment-popup", { prepareState: openPayment });
+captureGuestState("payment-popup-longest-text", { ...longestText, prepareState: openPayment });
 
 captureGuestState("rules", {
   data: {
@@ -124,14 +126,14 @@ captureGuestState("rules", {
       customRules: "Ages 18 and up.",
     },
   },
-  reach: (page) => pressButton(page, "Rules and privacy"),
+  prepareState: (page) => pressButton(page, "Rules and privacy"),
 });
 
-captureGuestState("pin-prompt", { reach: holdHiddenCorner });
+captureGuestState("pin-prompt", { prepareState: holdHiddenCorner });
 
 captureGuestState("pin-prompt-locked-out", {
   query: { passcode: "none" },
-  async reach(page) {
+  async prepareState(page) {
     await holdHiddenCorner(page);
     for (let attempt = 0; attempt < 5; attempt += 1) {
       await enterPin(page, "0000");
@@ -141,7 +143,7 @@ captureGuestState("pin-prompt-locked-out", {
 });
 
 captureGuestState("pin-prompt-new-pin", {
-  async reach(page) {
+  async prepareState(page) {
     await holdHiddenCorner(page);
     await pressButton(page, "Forgot PIN?");
   },

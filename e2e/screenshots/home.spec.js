@@ -9,11 +9,11 @@ const backupEntry = [
   JSON.stringify({ uri: "data:text/csv,", modifiedAtMs: NOW.getTime() }),
 ];
 
-captureState("pin-setup", { data: null, reach: (page) => pressButton(page, "1") });
+captureState("pin-setup", { data: null, prepareState: (page) => pressButton(page, "1") });
 
 captureState("pin-setup-mismatch", {
   data: null,
-  async reach(page) {
+  async prepareState(page) {
     await enterPin(page, "1234");
     await enterPin(page, "4321");
   },
@@ -51,7 +51,7 @@ captureState("home-closing-longest-text", {
 captureState("home-write-failure", {
   data: { ...busy, kiosk: { isLocked: true } },
   query: { keepAwake: "fail" },
-  async reach(page) {
+  async prepareState(page) {
     await fillDisk(page);
     await holdHiddenCorner(page);
     await enterPin(page);
@@ -65,31 +65,34 @@ captureState("home-missing-leads", {
 
 captureState("home-delete-backup", {
   rawEntries: [backupEntry],
-  reach: (page) => pressButton(page, "Delete backup"),
+  prepareState: (page) => pressButton(page, "Delete backup"),
 });
 
 captureState("home-kiosk-intro", {
   data: { ...busy, settings: { hasSeenKioskIntro: false } },
-  reach: (page) => pressButton(page, "Start Kiosk"),
+  prepareState: (page) => pressButton(page, "Start Kiosk"),
 });
 
 captureState("home-pin-check", {
   data: busy,
   query: { passcode: "none" },
-  reach: (page) => pressButton(page, "Start Kiosk"),
+  prepareState: (page) => pressButton(page, "Start Kiosk"),
 });
 
-captureState("event-setup", { data: busy, reach: (page) => pressButton(page, "Edit event") });
+captureState("event-setup", {
+  data: busy,
+  prepareState: (page) => pressButton(page, "Edit event"),
+});
 
 captureState("event-setup-errors", {
-  async reach(page) {
+  async prepareState(page) {
     await pressButton(page, "Create event");
     await pressButton(page, "Save event");
   },
 });
 
 captureState("event-setup-discard", {
-  async reach(page) {
+  async prepareState(page) {
     await pressButton(page, "Create event");
     await enterText(page, "Event name", "Night market");
     await pressButton(page, "Back");

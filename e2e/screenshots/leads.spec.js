@@ -1,6 +1,14 @@
 import { buildBusyDemo } from "../../dev/demoData";
 import { buildEvent, buildLead, buildLeads, buildWin } from "../../dev/records";
-import { advanceSeconds, enterText, fillDisk, getButton, NOW, pressButton } from "../helpers/app";
+import {
+  advanceSeconds,
+  enterText,
+  fillDisk,
+  getButton,
+  NOW,
+  pressButton,
+  pressRow,
+} from "../helpers/app";
 import { captureState } from "../helpers/captureState";
 
 const NOTES = "Asked about 40 wedding favors for June. Likes cedar.";
@@ -26,12 +34,8 @@ const longestText = {
   drawingWins: longestLeads.slice(1).map((lead) => buildWin(lead)),
 };
 
-function pressRow(page, namePrefix) {
-  return pressButton(page, new RegExp(`^${namePrefix},`));
-}
-
-/** Returns a `reach` function that presses each of `rowNames` and then runs `interact`. */
-function reachThrough(rowNames, interact) {
+/** Returns a `prepareState` function that presses each of `rowNames` and then runs `interact`. */
+function createRowNavigation(rowNames, interact) {
   return async (page) => {
     for (const rowName of rowNames) {
       await pressRow(page, rowName);
@@ -41,15 +45,26 @@ function reachThrough(rowNames, interact) {
 }
 
 function captureLeads(name, { interact, ...options } = {}) {
-  captureState(name, { data: busy, ...options, reach: reachThrough(["Leads"], interact) });
+  captureState(name, {
+    data: busy,
+    ...options,
+    prepareState: createRowNavigation(["Leads"], interact),
+  });
 }
 
 function captureLead(name, { ticket = 127, data = busy, interact }) {
-  captureState(name, { data, reach: reachThrough(["Leads", `Ticket #${ticket}`], interact) });
+  captureState(name, {
+    data,
+    prepareState: createRowNavigation(["Leads", `Ticket #${ticket}`], interact),
+  });
 }
 
 function captureDrawing(name, { interact, ...options } = {}) {
-  captureState(name, { data: busy, ...options, reach: reachThrough(["Drawing"], interact) });
+  captureState(name, {
+    data: busy,
+    ...options,
+    prepareState: createRowNavigation(["Drawing"], interact),
+  });
 }
 
 function toggleSwitch(page, name) {

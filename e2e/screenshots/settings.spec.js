@@ -38,14 +38,14 @@ const longestText = {
 };
 
 /** Captures a state of the screen that the Settings row named `rowName` opens. */
-function captureLinkedState(name, rowName, { reach, ...options } = {}) {
+function captureLinkedState(name, rowName, { prepareState, ...options } = {}) {
   captureState(name, {
     data: buildBusyDemo(NOW),
     ...options,
-    async reach(page) {
+    async prepareState(page) {
       await pressButton(page, "Settings");
       await pressButton(page, rowName);
-      await reach?.(page);
+      await prepareState?.(page);
     },
   });
 }
@@ -56,12 +56,12 @@ function selectOption(page, name) {
 
 captureState("settings", {
   data: buildBusyDemo(NOW),
-  reach: (page) => pressButton(page, "Settings"),
+  prepareState: (page) => pressButton(page, "Settings"),
 });
 
 captureState("settings-longest-text-write-failure", {
   ...longestText,
-  async reach(page) {
+  async prepareState(page) {
     await pressButton(page, "Settings");
     await fillDisk(page);
     await pressButton(page, "Decrease dim delay");
@@ -73,17 +73,17 @@ captureLinkedState("lock-guide", /^Lock to this app/);
 captureLinkedState("change-pin", /^Change PIN/);
 
 captureLinkedState("change-pin-locked-out", /^Change PIN/, {
-  async reach(page) {
+  async prepareState(page) {
     for (let attemptIndex = 0; attemptIndex < MAX_PIN_FAILURE_COUNT; attemptIndex++) {
       await enterPin(page, "0000");
     }
   },
 });
 
-captureLinkedState("change-pin-new", /^Change PIN/, { reach: (page) => enterPin(page) });
+captureLinkedState("change-pin-new", /^Change PIN/, { prepareState: (page) => enterPin(page) });
 
 captureLinkedState("change-pin-saved", /^Change PIN/, {
-  async reach(page) {
+  async prepareState(page) {
     await pressButton(page, "Forgot PIN?");
     await page.getByText("Set a new PIN").waitFor();
     await enterPin(page, "2468");
@@ -98,24 +98,24 @@ captureLinkedState("payment-handles-empty", /^Payment Handles/, { data: {} });
 captureLinkedState("payment-handles-longest-text", /^Payment Handles/, longestText);
 
 captureLinkedState("handle-editor-empty", /^Payment Handles/, {
-  reach: (page) => pressButton(page, "Add handle"),
+  prepareState: (page) => pressButton(page, "Add handle"),
 });
 
 captureLinkedState("handle-editor-qr-code", /^Payment Handles/, {
-  reach: (page) => pressButton(page, /Cash App/),
+  prepareState: (page) => pressButton(page, /Cash App/),
 });
 
 captureLinkedState("handle-editor-text-only", /^Payment Handles/, {
-  reach: (page) => pressButton(page, /Zelle/),
+  prepareState: (page) => pressButton(page, /Zelle/),
 });
 
 captureLinkedState("handle-editor-longest-text", /^Payment Handles/, {
   ...longestText,
-  reach: (page) => pressButton(page, /Community Credit/),
+  prepareState: (page) => pressButton(page, /Community Credit/),
 });
 
 captureLinkedState("handle-editor-errors", /^Payment Handles/, {
-  async reach(page) {
+  async prepareState(page) {
     await pressButton(page, "Add handle");
     await selectOption(page, "Other");
     await pressButton(page, "Save handle");
@@ -123,7 +123,7 @@ captureLinkedState("handle-editor-errors", /^Payment Handles/, {
 });
 
 captureLinkedState("handle-editor-write-failure", /^Payment Handles/, {
-  async reach(page) {
+  async prepareState(page) {
     await pressButton(page, /Venmo/);
     await fillDisk(page);
     await pressButton(page, "Save handle");
@@ -131,7 +131,7 @@ captureLinkedState("handle-editor-write-failure", /^Payment Handles/, {
 });
 
 captureLinkedState("handle-editor-delete", /^Payment Handles/, {
-  async reach(page) {
+  async prepareState(page) {
     await pressButton(page, /Venmo/);
     await pressButton(page, "Delete handle");
   },
@@ -140,7 +140,7 @@ captureLinkedState("handle-editor-delete", /^Payment Handles/, {
 captureLinkedState("branding-empty", /^Branding/, { data: {} });
 
 captureLinkedState("branding", /^Branding/, {
-  async reach(page) {
+  async prepareState(page) {
     const fileChooser = page.waitForEvent("filechooser");
     await pressButton(page, /^Add a logo/);
     const logoFile = { name: "logo.svg", mimeType: "image/svg+xml", buffer: Buffer.from(LOGO_SVG) };
@@ -154,14 +154,14 @@ captureLinkedState("branding", /^Branding/, {
 captureLinkedState("branding-longest-text", /^Branding/, longestText);
 
 captureLinkedState("branding-errors", /^Branding/, {
-  async reach(page) {
+  async prepareState(page) {
     await enterText(page, "Business name", "Juniper Candle Company of the Greater Riverside Area");
     await pressButton(page, "Save branding");
   },
 });
 
 captureLinkedState("branding-write-failure", /^Branding/, {
-  async reach(page) {
+  async prepareState(page) {
     await selectOption(page, "Berry");
     await fillDisk(page);
     await pressButton(page, "Save branding");
@@ -169,7 +169,7 @@ captureLinkedState("branding-write-failure", /^Branding/, {
 });
 
 captureLinkedState("branding-discard", /^Branding/, {
-  async reach(page) {
+  async prepareState(page) {
     await selectOption(page, "Charcoal");
     await pressButton(page, "Back");
   },

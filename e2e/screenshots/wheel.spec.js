@@ -1,6 +1,6 @@
 import { buildBusyDemo } from "../../dev/demoData";
 import { buildEvent, buildSlots } from "../../dev/records";
-import { advanceSeconds, enterText, fillDisk, NOW, pressButton } from "../helpers/app";
+import { advanceSeconds, enterText, fillDisk, NOW, pressButton, pressRow } from "../helpers/app";
 import { captureState } from "../helpers/captureState";
 
 const LONGEST_LABELS = [
@@ -34,19 +34,15 @@ function buildLongestWheel(slotCount) {
   return { ...unlocked, wheelSlots: buildSlots(slots) };
 }
 
-function pressRow(page, title) {
-  return page.getByRole("button", { name: `${title}, ` }).click();
-}
-
-/** Returns a `captureState` whose `reach` starts after `openScreen(page)`. */
+/** Returns a `captureState` whose `prepareState` starts after `openScreen(page)`. */
 function createScreenCapture(openScreen) {
-  return (name, { reach, ...options } = {}) =>
+  return (name, { prepareState, ...options } = {}) =>
     captureState(name, {
       ...options,
-      async reach(page) {
+      async prepareState(page) {
         await pressButton(page, "Settings");
         await openScreen(page);
-        await reach?.(page);
+        await prepareState?.(page);
       },
     });
 }
@@ -66,7 +62,7 @@ for (const slotCount of [2, 3, 7, 12]) {
 
 captureEditor("wheel-test-spin", {
   data: buildLongestWheel(2),
-  async reach(page) {
+  async prepareState(page) {
     await pressButton(page, "Test spin");
     await advanceSeconds(page, 4);
   },
@@ -74,29 +70,32 @@ captureEditor("wheel-test-spin", {
 
 captureEditor("wheel-full", {
   data: buildLongestWheel(12),
-  reach: (page) => pressButton(page, "Add slot"),
+  prepareState: (page) => pressButton(page, "Add slot"),
 });
 
 captureEditor("wheel-write-failure", {
   data: unlocked,
-  async reach(page) {
+  async prepareState(page) {
     await fillDisk(page);
     await pressButton(page, "Move 20% off up");
   },
 });
 
-captureEditor("slot-new", { data: unlocked, reach: (page) => pressButton(page, "Add slot") });
+captureEditor("slot-new", {
+  data: unlocked,
+  prepareState: (page) => pressButton(page, "Add slot"),
+});
 
-captureEditor("slot-edit", { data: stocked, reach: (page) => pressRow(page, "Sticker") });
+captureEditor("slot-edit", { data: stocked, prepareState: (page) => pressRow(page, "Sticker") });
 
 captureEditor("slot-out-of-stock", {
   data: stocked,
-  reach: (page) => pressRow(page, "Free candle"),
+  prepareState: (page) => pressRow(page, "Free candle"),
 });
 
 captureEditor("slot-errors", {
   data: unlocked,
-  async reach(page) {
+  async prepareState(page) {
     await pressButton(page, "Add slot");
     await enterText(page, "Prize name", "A free candle of your choice");
     await enterText(page, "Quantity per event", "2.5");
@@ -106,7 +105,7 @@ captureEditor("slot-errors", {
 
 captureEditor("slot-unlimited-rule", {
   data: buildLongestWheel(2),
-  async reach(page) {
+  async prepareState(page) {
     await pressRow(page, LONGEST_LABELS[0]);
     await enterText(page, "Quantity per event", "10");
     await pressButton(page, "Save slot");
@@ -119,7 +118,7 @@ for (const [name, slotCount] of [
 ]) {
   captureEditor(name, {
     data: buildLongestWheel(slotCount),
-    async reach(page) {
+    async prepareState(page) {
       await pressRow(page, LONGEST_LABELS[0]);
       await pressButton(page, "Delete slot");
     },
@@ -128,7 +127,7 @@ for (const [name, slotCount] of [
 
 captureEditor("slot-discard", {
   data: stocked,
-  async reach(page) {
+  async prepareState(page) {
     await pressRow(page, "Sticker");
     await pressButton(page, "Increase weight");
     await pressButton(page, "Back");
@@ -148,19 +147,22 @@ for (const [name, billing, buttonName] of [
   ["upgrade-unavailable", "unavailable", "Buy"],
   ["upgrade-nothing-to-restore", "nothingToRestore", "Restore"],
 ]) {
-  captureUpgrade(name, { query: { billing }, reach: (page) => pressButton(page, buttonName) });
+  captureUpgrade(name, {
+    query: { billing },
+    prepareState: (page) => pressButton(page, buttonName),
+  });
 }
 
 captureUpgrade("upgrade-timeout", {
   query: { billing: "slow" },
-  async reach(page) {
+  async prepareState(page) {
     await pressButton(page, "Buy");
     await advanceSeconds(page, 20);
   },
 });
 
 captureUpgrade("upgrade-write-failure", {
-  async reach(page) {
+  async prepareState(page) {
     await fillDisk(page);
     await pressButton(page, "Buy");
   },

@@ -1,5 +1,6 @@
 import { MAX_EMAIL_LENGTH } from "./email.js";
 import { MAX_NAME_LENGTH } from "./lead.js";
+import { truncateText } from "./text.js";
 
 const EMPTY_DRAFT_VALUES = { email: "", name: "", consent: "none" };
 
@@ -7,8 +8,8 @@ const EMPTY_DRAFT_VALUES = { email: "", name: "", consent: "none" };
 const DRAFT_LIFETIME_MS = 10 * 60_000;
 
 // One character over each limit: a large paste stays cheap to store, and still fails validation
-// instead of being saved truncated. A character of a name can take two code units.
-const MAX_VALUE_LENGTHS = { email: MAX_EMAIL_LENGTH + 1, name: 2 * (MAX_NAME_LENGTH + 1) };
+// instead of being saved truncated.
+const MAX_VALUE_LENGTHS = { email: MAX_EMAIL_LENGTH + 1, name: MAX_NAME_LENGTH + 1 };
 
 // JSON escapes most of these as six characters. The stored draft is not padded, so it must stay
 // short enough for the iOS manifest (see MIN_VALUE_LENGTH in storage/format.js).
@@ -27,7 +28,8 @@ export function isDraftExpired(draft, nowMs) {
 }
 
 export function upsertDraftEntry(draft, { field, value, updatedAt }) {
-  const storedValue = value.slice(0, MAX_VALUE_LENGTHS[field]).replace(CONTROL_CHARACTERS, " ");
+  const maxLength = MAX_VALUE_LENGTHS[field] ?? Infinity;
+  const storedValue = truncateText(value, maxLength).replace(CONTROL_CHARACTERS, " ");
   return [
     ...draft.filter((entry) => entry.field !== field),
     { field, value: storedValue, updatedAt },

@@ -17,6 +17,13 @@ export function countCharacters(text) {
   return text.replace(/[\udc00-\udfff]/g, "").length;
 }
 
+/** Keeps `maxLength` code points. The first slice bounds the work for a very long `text`. */
+export function truncateText(text, maxLength) {
+  return Array.from(text.slice(0, 2 * maxLength))
+    .slice(0, maxLength)
+    .join("");
+}
+
 export function formatInteger(value, groupingSeparator) {
   return String(value).replace(/\B(?=(\d{3})+$)/g, groupingSeparator);
 }

@@ -36,9 +36,9 @@ export function createLeadActions(context) {
       if (fieldErrors) {
         return { fieldErrors };
       }
-      const owner = findLeadByEmail(getState().leadPages, values.email);
-      if (owner && values.email !== lead.email) {
-        return { fieldErrors: { email: `Ticket #${owner.ticket} already has this email.` } };
+      const existingLead = findLeadByEmail(getState().leadPages, values.email);
+      if (existingLead && values.email !== lead.email) {
+        return { fieldErrors: { email: `Ticket #${existingLead.ticket} already has this email.` } };
       }
       return commitLeadFields(context, lead, values);
     }),

@@ -61,14 +61,18 @@ describe("two concurrent sign-ups", () => {
 describe("the limit of 20,000 leads", () => {
   const leads = buildLeads(20_000);
 
-  test("accepts the last lead and refuses the next", async () => {
+  test("accepts the last lead", async () => {
     const store = await launchEventStore({ leads: leads.slice(0, -1) });
 
-    const lastResult = await signUpGuest(store, { email: "ana@example.com" });
-    const nextResult = await signUpGuest(store, { email: "ben@example.com" });
+    expect((await signUpGuest(store)).ticket).toBe(20_000);
+  });
 
-    expect(lastResult.ticket).toBe(20_000);
-    expect(nextResult.error).toBe("This event's list is full. Please tell the vendor.");
+  test("refuses the next lead", async () => {
+    const store = await launchEventStore({ leads });
+
+    expect((await signUpGuest(store)).error).toBe(
+      "This event's list is full. Please tell the vendor.",
+    );
   });
 
   test("does not keep a returning guest from the existing ticket", async () => {

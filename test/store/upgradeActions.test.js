@@ -1,19 +1,13 @@
 import { readStoredData } from "../../src/storage/readStoredData";
 import { createAppStore } from "../../src/store/createAppStore";
-import { createDevice } from "../helpers/createDevice";
+import { createEventServices, launchEventStore, launchStore } from "../helpers/storeHarness";
 
 const FAILED_RESULTS = ["cancelled", "offline", "nothingToRestore", "unavailable", "error"];
-
-async function launchStore({ services } = createDevice({})) {
-  const store = createAppStore(services);
-  await store.actions.loadStoredData();
-  return { ...store, services };
-}
 
 test.each(["buyUpgrade", "restoreUpgrade"])(
   "%s stores the unlock with its time",
   async (actionName) => {
-    const store = await launchStore();
+    const store = await launchEventStore();
 
     await store.actions[actionName]();
 
@@ -26,7 +20,7 @@ test.each(["buyUpgrade", "restoreUpgrade"])(
 
 describe.each([true, false])("with proUnlocked cached as %s", (proUnlocked) => {
   test.each(FAILED_RESULTS)("a restore with the result %s keeps it", async (billingResult) => {
-    const store = await launchStore(createDevice({ settings: { proUnlocked } }));
+    const store = await launchEventStore({ settings: { proUnlocked } });
     store.services.billing.setResult(billingResult);
 
     await store.actions.restoreUpgrade();
@@ -35,7 +29,7 @@ describe.each([true, false])("with proUnlocked cached as %s", (proUnlocked) => {
   });
 
   test("a rejected isUnlocked() keeps it", async () => {
-    const store = await launchStore(createDevice({ settings: { proUnlocked } }));
+    const store = await launchEventStore({ settings: { proUnlocked } });
     jest.spyOn(store.services.billing, "isUnlocked").mockRejectedValue(new Error("No connection"));
 
     await store.actions.refreshUpgrade();
@@ -47,7 +41,7 @@ describe.each([true, false])("with proUnlocked cached as %s", (proUnlocked) => {
 test.each([true, false])(
   "a request that settles after the timeout takes %s from isUnlocked()",
   async (isUnlocked) => {
-    const store = await launchStore();
+    const store = await launchEventStore();
     store.services.billing.setResult("slow");
     jest.spyOn(store.services.billing, "isUnlocked").mockResolvedValue(isUnlocked);
 
@@ -60,19 +54,19 @@ test.each([true, false])(
 );
 
 test("the next launch stores a purchase whose write failed", async () => {
-  const { actions, services } = await launchStore();
+  const { actions, services } = await launchEventStore();
   services.asyncStorage.setDiskFull(true);
   await actions.buyUpgrade();
   services.asyncStorage.setDiskFull(false);
 
-  const nextStore = await launchStore({ services });
+  const nextStore = await launchStore(services);
   await jest.runAllTimersAsync();
 
   expect(nextStore.getState().settings.proUnlocked).toBe(true);
 });
 
 test("refreshUpgrade reports no failed write before the stored data has loaded", async () => {
-  const { services } = createDevice({});
+  const services = createEventServices();
   await services.billing.buy();
   const store = createAppStore(services);
 

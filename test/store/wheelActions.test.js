@@ -1,8 +1,7 @@
 import { buildEvent, buildSlots } from "../../dev/records";
 import { readStoredData } from "../../src/storage/readStoredData";
-import { createAppStore } from "../../src/store/createAppStore";
 import { selectAvailableSlots } from "../../src/store/selectors";
-import { createDevice } from "../helpers/createDevice";
+import { launchEventStore } from "../helpers/storeHarness";
 
 const SLOTS = buildSlots([
   { label: "Candle", quantity: 2 },
@@ -18,15 +17,8 @@ const VALID_EDITS = [
   ["moveWheelSlot", ["slot-1", 1]],
 ];
 
-async function launchWheelStore(data) {
-  const { services } = createDevice({
-    settings: { proUnlocked: true },
-    wheelSlots: SLOTS,
-    ...data,
-  });
-  const store = createAppStore(services);
-  await store.actions.loadStoredData();
-  return { ...store, services };
+function launchWheelStore(data) {
+  return launchEventStore({ settings: { proUnlocked: true }, wheelSlots: SLOTS, ...data });
 }
 
 async function readStoredSlots({ services }) {

@@ -132,7 +132,7 @@ describe("sharing", () => {
   test("shares a mailing list of only the leads who opted in", async () => {
     const device = await renderLeads();
 
-    await shareFile(/^Mailing list/);
+    await shareFile(/^Export mailing list/);
 
     const firstColumn = parseCsv(device.sharedFiles[0].text).map(([cell]) => cell);
     expect(firstColumn).toEqual(["Email", "ana@example.com", "kim@example.com"]);
@@ -144,7 +144,7 @@ describe("sharing", () => {
     await pressButton("Share leads");
 
     expect(
-      screen.getByLabelText("Mailing list, No one has opted in to updates yet"),
+      screen.getByLabelText("Export mailing list, Unavailable: no one opted in to updates"),
     ).toBeDisabled();
   });
 
@@ -152,7 +152,7 @@ describe("sharing", () => {
     const device = await renderLeads();
 
     await shareFile(/^Full CSV/);
-    await shareFile(/^Mailing list/);
+    await shareFile(/^Export mailing list/);
 
     const { events } = await readDeviceData(device);
     expect(device.sharedFiles).toHaveLength(2);

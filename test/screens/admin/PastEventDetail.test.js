@@ -132,7 +132,13 @@ describe("Share the CSV again", () => {
   test("shows the export time of a file that is exactly 7 days old", async () => {
     await renderDetail({ exportAgesMs: { [FILE_NAME]: 7 * DAY_MS } });
 
-    expect(screen.getByText("Exported Apr 10, 3:12 PM")).toBeOnTheScreen();
+    expect(screen.getByText(/^Exported Apr 10, 3:12 PM/)).toBeOnTheScreen();
+  });
+
+  test("says that a file which was never confirmed may be incomplete", async () => {
+    await renderDetail({ exportAgesMs: { [FILE_NAME]: DAY_MS } });
+
+    expect(screen.getByText(/It may lack later leads and figures/)).toBeOnTheScreen();
   });
 
   test("is gone with its file at the first launch after 7 days", async () => {

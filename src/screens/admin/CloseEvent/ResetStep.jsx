@@ -11,7 +11,7 @@ import ActionDialog from "../../shared/ActionDialog";
 import { useActions, useStoreState } from "../../shared/AppProvider";
 import { useCsvShare } from "../../shared/useCsvShare";
 import { useDeviceFormat } from "../../shared/useDeviceFormat";
-import MailingListRow from "./MailingListRow";
+import MailingListRow from "../MailingListRow";
 import StepScreen from "./StepScreen";
 
 export default function ResetStep({ onShowResults }) {

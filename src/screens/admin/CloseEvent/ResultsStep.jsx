@@ -11,11 +11,11 @@ import {
 } from "../../../store/selectors";
 import { useActions, useStoreState } from "../../shared/AppProvider";
 import { useCsvShare } from "../../shared/useCsvShare";
+import MailingListRow from "../MailingListRow";
 import MissingLeadsBanner from "../MissingLeadsBanner";
 import CostBreakdown from "../results/CostBreakdown";
 import ResultSummary from "../results/ResultSummary";
 import ExportConfirmationDialog from "./ExportConfirmationDialog";
-import MailingListRow from "./MailingListRow";
 import ResetUnavailableBanner from "./ResetUnavailableBanner";
 import ResetWithoutExportDialog from "./ResetWithoutExportDialog";
 import StepScreen from "./StepScreen";

@@ -1,4 +1,3 @@
-import Icon from "../../../components/atoms/Icon/Icon";
 import Dialog from "../../../components/molecules/Dialog/Dialog";
 import ListRow from "../../../components/molecules/ListRow/ListRow";
 import RowGroup from "../../../components/molecules/RowGroup/RowGroup";
@@ -6,13 +5,13 @@ import { selectLeadCounts } from "../../../store/selectors";
 import { useActions, useStoreState } from "../../shared/AppProvider";
 import { useCsvShare } from "../../shared/useCsvShare";
 import { useDeviceFormat } from "../../shared/useDeviceFormat";
+import MailingListRow from "../MailingListRow";
 
 export default function ShareDialog({ onClose }) {
-  const { exportEventCsv, exportMailingList } = useActions();
+  const { exportEventCsv } = useActions();
   const { formatCount } = useDeviceFormat();
   const { shareExport, shareError } = useCsvShare();
-  const { leadCount, consentCount } = useStoreState(selectLeadCounts);
-  const hasMailingList = consentCount > 0;
+  const { leadCount } = useStoreState(selectLeadCounts);
 
   async function shareFile(exportAction) {
     if (await shareExport(exportAction)) {
@@ -35,19 +34,7 @@ export default function ShareDialog({ onClose }) {
           subtitle={`${formatCount(leadCount, "lead")}, with notes`}
           onPress={() => shareFile(exportEventCsv)}
         />
-        {/* `isDisabled` would fade the subtitle that gives the reason. */}
-        <ListRow
-          icon="mail-outline"
-          title="Mailing list"
-          subtitle={
-            hasMailingList
-              ? `${formatCount(consentCount, "guest")} who opted in`
-              : "No one has opted in to updates yet"
-          }
-          trailing={hasMailingList ? null : <Icon name="ban-outline" color="onSurfaceVariant" />}
-          disabled={!hasMailingList}
-          onPress={() => shareFile(exportMailingList)}
-        />
+        <MailingListRow shareExport={shareFile} />
       </RowGroup>
     </Dialog>
   );

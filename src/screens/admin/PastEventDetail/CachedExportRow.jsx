@@ -26,7 +26,7 @@ export default function CachedExportRow({ event, shareExport }) {
   if (file === null) {
     return null;
   }
-  const staleNote = event.exportConfirmedAt ? "" : ". Later leads and figures aren't in it.";
+  const staleNote = event.exportConfirmedAt ? "" : ". It may lack later leads and figures.";
   return (
     <RowGroup>
       <ListRow

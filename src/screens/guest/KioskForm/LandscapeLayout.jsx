@@ -39,7 +39,7 @@ export default function LandscapeLayout({
       <Backdrop centerX={26} centerY={62} />
       <View
         style={[
-          styles.signColumn,
+          styles.headlineColumn,
           {
             width: isTablet ? "44%" : "36%",
             paddingLeft: insets.left + padding,
@@ -53,7 +53,7 @@ export default function LandscapeLayout({
           grandPrize={grandPrize}
           size={(isTablet ? 50 : 32) * guestScale}
         />
-        <View style={styles.signWheel}>
+        <View style={styles.headlineWheel}>
           <PrizeWheel size={width * (isTablet ? 0.45 : 0.3)} slots={wheelSlots} />
         </View>
       </View>

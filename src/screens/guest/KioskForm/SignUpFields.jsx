@@ -34,7 +34,7 @@ export default function SignUpFields({ form, shouldFocusEmail, onOpenRules }) {
   const { values, notice, setValue } = form;
 
   // Each guest gets new inputs, mounted while the screen shows so that `autoFocus` applies.
-  const inputKey = `${form.guestIndex}-${isScreenFocused}`;
+  const inputKey = `${form.resetCount}-${isScreenFocused}`;
 
   function applyDomain(domain) {
     const email = completeEmail(values.email, domain);

@@ -46,7 +46,7 @@ export default function KioskForm({ navigation }) {
   // In a short window the email field and its message scroll out of view on the way to submit.
   useEffect(() => {
     scrollRef.current.scrollTo({ y: 0 });
-  }, [form.notice, form.guestIndex]);
+  }, [form.notice, form.resetCount]);
 
   function openDialog(name) {
     // A rotation remounts the email field, which would take the focus from beneath the dialog.

@@ -25,8 +25,8 @@ export const useLayoutStyles = createStyles((colors) => ({
   },
 
   columns: { flex: 1, flexDirection: "row", gap: spacing.xl, overflow: "hidden" },
-  signColumn: { gap: spacing.xs },
-  signWheel: { alignItems: "center" },
+  headlineColumn: { gap: spacing.xs },
+  headlineWheel: { alignItems: "center" },
   formColumn: { flex: 1 },
   centeredContent: { flexGrow: 1, justifyContent: "center" },
   card: {

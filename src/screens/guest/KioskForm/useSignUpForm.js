@@ -31,7 +31,7 @@ function buildErrorNotice({ fieldErrors, error, isWriteFailure }) {
 
 /**
  * The state of the guest's form. `notice` is null, or has a `type` of "error", "duplicate" or
- * "suggestion". `guestIndex` increases whenever the form is handed to the next guest.
+ * "suggestion". `resetCount` increases whenever the form is handed to the next guest.
  */
 export function useSignUpForm({ onTicketIssued }) {
   const { clearDraft, signUp, updateDraft } = useActions();
@@ -39,20 +39,20 @@ export function useSignUpForm({ onTicketIssued }) {
   const { runTask } = useExclusiveTask();
   const lastSubmitMsRef = useRef(0);
   const [notice, setNotice] = useState(null);
-  const [guestIndex, setGuestIndex] = useState(0);
-  const [questionedEmail, setQuestionedEmail] = useState(null);
+  const [resetCount, setResetCount] = useState(0);
+  const [emailWithSuggestion, setEmailWithSuggestion] = useState(null);
 
-  function startNextGuest(nextNotice) {
+  function resetForm(nextNotice) {
     setNotice(nextNotice);
-    setQuestionedEmail(null);
-    setGuestIndex((index) => index + 1);
+    setEmailWithSuggestion(null);
+    setResetCount((count) => count + 1);
   }
 
   async function submitValues(reward) {
     const { email } = parseEmail(values.email);
-    const suggestedEmail = email && email !== questionedEmail && suggestEmailCorrection(email);
+    const suggestedEmail = email && email !== emailWithSuggestion && suggestEmailCorrection(email);
     if (suggestedEmail) {
-      setQuestionedEmail(email);
+      setEmailWithSuggestion(email);
       setNotice({
         type: "suggestion",
         message: `Did you mean @${suggestedEmail.split("@")[1]}?`,
@@ -67,13 +67,13 @@ export function useSignUpForm({ onTicketIssued }) {
       playErrorHaptic();
       setNotice(buildErrorNotice(result));
     } else if (result.isDuplicate) {
-      startNextGuest({
+      resetForm({
         type: "duplicate",
         message: `Already entered, ticket #${result.ticket}`,
         detail: result.isConsentChanged ? CONSENT_CHANGE_MESSAGES[values.consent] : null,
       });
     } else {
-      startNextGuest(null);
+      resetForm(null);
       onTicketIssued(result);
     }
   }
@@ -81,7 +81,7 @@ export function useSignUpForm({ onTicketIssued }) {
   return {
     values,
     notice,
-    guestIndex,
+    resetCount,
     isEmpty: values.email === "" && values.name === "" && values.consent === "none",
 
     setValue(field, value) {
@@ -94,7 +94,7 @@ export function useSignUpForm({ onTicketIssued }) {
 
     clear() {
       clearDraft();
-      startNextGuest(null);
+      resetForm(null);
     },
 
     /** Ignores a double tap, which would dismiss a suggestion or a duplicate's ticket unread. */

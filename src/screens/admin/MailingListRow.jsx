@@ -1,8 +1,8 @@
-import Icon from "../../../components/atoms/Icon/Icon";
-import ListRow from "../../../components/molecules/ListRow/ListRow";
-import { selectLeadCounts } from "../../../store/selectors";
-import { useActions, useStoreState } from "../../shared/AppProvider";
-import { useDeviceFormat } from "../../shared/useDeviceFormat";
+import Icon from "../../components/atoms/Icon/Icon";
+import ListRow from "../../components/molecules/ListRow/ListRow";
+import { selectLeadCounts } from "../../store/selectors";
+import { useActions, useStoreState } from "../shared/AppProvider";
+import { useDeviceFormat } from "../shared/useDeviceFormat";
 
 // `isDisabled` would fade the subtitle, which must stay readable because it gives the reason.
 const UNAVAILABLE_PROPS = {
@@ -11,7 +11,7 @@ const UNAVAILABLE_PROPS = {
   trailing: <Icon name="ban-outline" size={18} color="onSurfaceVariant" />,
 };
 
-/** `shareExport` comes from the step's `useCsvShare`, which allows one share at a time. */
+/** `shareExport` comes from the screen's `useCsvShare`, which allows one share at a time. */
 export default function MailingListRow({ shareExport }) {
   const { exportMailingList } = useActions();
   const { formatCount } = useDeviceFormat();
