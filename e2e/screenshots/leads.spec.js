@@ -95,7 +95,7 @@ captureLeads("leads-share-failure-no-consent", {
   async interact(page) {
     await fillDisk(page);
     await pressButton(page, "Share leads");
-    await pressRow(page, "Full CSV");
+    await pressRow(page, "Export full CSV");
   },
 });
 

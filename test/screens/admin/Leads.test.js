@@ -122,7 +122,7 @@ describe("sharing", () => {
   test("shares the full CSV before a survey exists", async () => {
     const device = await renderLeads();
 
-    await shareFile(/^Full CSV/);
+    await shareFile(/^Export full CSV/);
 
     const { leads, summary } = parseEventCsv(device.sharedFiles[0].text);
     expect(leads.map(({ ticket }) => ticket)).toEqual(["1", "2", "3"]);
@@ -151,7 +151,7 @@ describe("sharing", () => {
   test("neither file counts as the export that allows a reset", async () => {
     const device = await renderLeads();
 
-    await shareFile(/^Full CSV/);
+    await shareFile(/^Export full CSV/);
     await shareFile(/^Export mailing list/);
 
     const { events } = await readDeviceData(device);
@@ -163,7 +163,7 @@ describe("sharing", () => {
     const device = await renderLeads();
     jest.spyOn(device.cacheFiles, "writeText").mockRejectedValue(new Error("No space left"));
 
-    await shareFile(/^Full CSV/);
+    await shareFile(/^Export full CSV/);
 
     expect(screen.getByText(/We couldn't create the file/)).toBeOnTheScreen();
   });

@@ -30,7 +30,7 @@ export default function ShareDialog({ onClose }) {
       <RowGroup>
         <ListRow
           icon="document-text-outline"
-          title="Full CSV"
+          title="Export full CSV"
           subtitle={`${formatCount(leadCount, "lead")}, with notes`}
           onPress={() => shareFile(exportEventCsv)}
         />

@@ -9,13 +9,16 @@ import { useStyles } from "./styles";
 const MIN_FONT_SIZE = 14;
 // The font size times the character count that fits on one line of a small phone.
 const LINE_CAPACITY = 440;
+const GRID_LINE_CAPACITY = 320;
 
 export default function HandleRow({ handle, isCompact, isSelected, onPress }) {
   const styles = useStyles();
   const { guestScale, isShort } = useWindowLayout();
   const text = handle.handle.replace(/^https:\/\//i, "");
+  const isInGrid = isCompact && isShort;
+  const lineCapacity = isInGrid ? GRID_LINE_CAPACITY : LINE_CAPACITY;
   const maxFontSize = isCompact ? 18 : 24;
-  const fontSize = Math.max(Math.min(LINE_CAPACITY / text.length, maxFontSize), MIN_FONT_SIZE);
+  const fontSize = Math.max(Math.min(lineCapacity / text.length, maxFontSize), MIN_FONT_SIZE);
 
   return (
     <PressableView
@@ -25,7 +28,7 @@ export default function HandleRow({ handle, isCompact, isSelected, onPress }) {
       style={[
         styles.handle,
         isCompact && styles.compactHandle,
-        isCompact && isShort && styles.gridHandle,
+        isInGrid && styles.gridHandle,
         isSelected && styles.selectedHandle,
       ]}
     >

@@ -21,6 +21,6 @@ export const useStyles = createStyles((colors) => ({
     borderWidth: 1,
     borderColor: colors.divider,
   },
-  compactHandle: { paddingVertical: 3 },
+  compactHandle: { paddingVertical: 3, paddingHorizontal: 10 },
   selectedHandle: { borderColor: colors.primary, backgroundColor: colors.primaryContainer },
 }));
