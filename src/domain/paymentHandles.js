@@ -1,4 +1,4 @@
-import { buildPaymentUrl } from "./paymentLinks.js";
+import { buildPaymentUrl, PHONE_NUMBER } from "./paymentLinks.js";
 import { normalizeWhitespace } from "./text.js";
 import { buildParseResult, validateText } from "./validation.js";
 
@@ -8,6 +8,7 @@ const MAX_HANDLE_LENGTH = 200;
 
 const PARTIAL_LINK_PATTERN = /^www\.|\//i;
 const LINK_REASON = "A QR code needs a full payment link that starts with https://";
+const PHONE_NUMBER_REASON = "A phone number has no link. Guests type it into their app.";
 
 const TEXT_ONLY_REASONS_BY_LABEL = new Map([
   ["Cash App", "A QR code needs your $Cashtag: up to 20 letters or digits, at least one a letter."],
@@ -37,6 +38,9 @@ export function parseHandleForm(form) {
 function getTextOnlyReason({ label, handle }) {
   if (PARTIAL_LINK_PATTERN.test(handle.trim())) {
     return LINK_REASON;
+  }
+  if (PHONE_NUMBER.test(handle.trim())) {
+    return PHONE_NUMBER_REASON;
   }
   return TEXT_ONLY_REASONS_BY_LABEL.get(label) ?? LINK_REASON;
 }

@@ -21,7 +21,7 @@ const PROVIDERS = [
 ];
 
 // It fits some name patterns, but the account of that name may belong to someone else.
-const PHONE_NUMBER = /^(\d-?){10,15}$/;
+export const PHONE_NUMBER = /^(\d-?){10,15}$/;
 
 const PROVIDER_HOST = /^(www\.)?(cash\.app|venmo\.com|paypal\.me)\/./i;
 const HTTPS_LINK = /^https:\/\/[a-z\d-]+(\.[a-z\d-]+)+(:\d+)?([/?#]\S*)?$/i;

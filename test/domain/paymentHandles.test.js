@@ -28,3 +28,9 @@ describe("buildHandlePreview", () => {
     expect(buildHandlePreview({ label: "Venmo", handle })).toBeNull();
   });
 });
+
+test("names a phone number as the reason for a text-only Venmo handle", () => {
+  const { textOnlyReason } = buildHandlePreview({ label: "Venmo", handle: "555-123-4567" });
+
+  expect(textOnlyReason).toMatch(/phone number has no link/);
+});
