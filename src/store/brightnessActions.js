@@ -3,7 +3,7 @@ import { createTaskQueue } from "../storage/taskQueue.js";
 const DIM_LEVEL = 0.1;
 
 export function createBrightnessActions({ services, getState, createQueuedAction, commit }) {
-  // A restore must not overtake the dim before it, and neither may hold up the write queue.
+  // Serializes dim and restore calls without blocking the write queue.
   const enqueue = createTaskQueue();
 
   const storeLevelBeforeDim = createQueuedAction((levelBeforeDim) =>

@@ -1,7 +1,8 @@
-import { screen } from "@testing-library/react-native";
+import { fireEventAsync, screen } from "@testing-library/react-native";
+import { Platform } from "react-native";
 import { buildHandles } from "../../../dev/records";
 import { pressButton } from "../../helpers/interactions";
-import { renderKiosk } from "../../helpers/renderApp";
+import { pressAndroidBack, renderKiosk } from "../../helpers/renderApp";
 
 async function openPopup() {
   const paymentHandles = buildHandles([
@@ -44,3 +45,21 @@ test.each([/^Zelle/, /^Cash App/])("a tap on %s closes the pop-up", async (butto
 
   expect(screen.getByLabelText("Email")).toBeOnTheScreen();
 });
+
+test("a tap on the scrim closes the pop-up", async () => {
+  await openPopup();
+
+  await fireEventAsync.press(screen.getByTestId("scrim", { includeHiddenElements: true }));
+
+  expect(screen.getByLabelText("Email")).toBeOnTheScreen();
+});
+
+if (Platform.OS === "android") {
+  test("Android back closes the pop-up", async () => {
+    await openPopup();
+
+    await pressAndroidBack();
+
+    expect(screen.getByLabelText("Email")).toBeOnTheScreen();
+  });
+}

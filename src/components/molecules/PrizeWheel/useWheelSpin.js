@@ -24,7 +24,7 @@ export function useWheelSpin() {
     [rotation],
   );
 
-  // A timer ends the spin, because the animation's callback does not fire reliably at its end.
+  // A timer ends the spin, so that revealing the prize never depends on the animation.
   useEffect(() => {
     if (spinStatus !== "spinning") {
       return undefined;
